@@ -1,0 +1,3 @@
+export interface FavoriteIdea {
+  ideaId: string;
+}

@@ -1,0 +1,5 @@
+export interface WishlistItem {
+  markerId: string;
+  /** ISO 8601 timestamp. */
+  addedAt: string;
+}

@@ -1,0 +1,48 @@
+import { calculateHueDistance } from '../color/lch';
+import { hasColor, type Marker } from '../entities/marker';
+import { createColorIndex, findNearestMarkers } from './colorIndex';
+
+export type ShadeDirection = 'lighter' | 'darker';
+
+const MAX_HUE_DISTANCE = 20;
+/** The smallest L* step that reads as a different shade on paper. */
+const VISIBLE_LIGHTNESS_STEP = 5;
+
+/** Greys have no stable hue, so they pair with greys only. */
+function isSameHueFamily(base: Marker, candidate: Marker): boolean {
+  if (base.isGrey || candidate.isGrey) {
+    return base.isGrey && candidate.isGrey;
+  }
+  return calculateHueDistance(base.lch.h, candidate.lch.h) <= MAX_HUE_DISTANCE;
+}
+
+/** Identifies a grey scale such as Copic's "W-" or Ohuhu's "CG". */
+function getCodePrefix({ brandId, code }: Marker): string {
+  return `${brandId}:${code.replace(/\d.*/, '')}`;
+}
+
+/** Returns the markers that satisfy `isPreferred`, or all of them when none does. */
+function selectPreferred(markers: Marker[], isPreferred: (marker: Marker) => boolean): Marker[] {
+  const preferredMarkers = markers.filter(isPreferred);
+  return preferredMarkers.length > 0 ? preferredMarkers : markers;
+}
+
+/** Returns the candidate nearest to `base` among those of its hue family that lie in `direction`. */
+export function findShade(
+  base: Marker,
+  candidates: readonly Marker[],
+  direction: ShadeDirection,
+): Marker | undefined {
+  function getLightnessStep(marker: Marker): number {
+    return direction === 'lighter' ? marker.lab.l - base.lab.l : base.lab.l - marker.lab.l;
+  }
+
+  let shades = candidates.filter(
+    marker => hasColor(marker) && getLightnessStep(marker) > 0 && isSameHueFamily(base, marker),
+  );
+  shades = selectPreferred(shades, marker => getLightnessStep(marker) >= VISIBLE_LIGHTNESS_STEP);
+  if (base.isGrey) {
+    shades = selectPreferred(shades, marker => getCodePrefix(marker) === getCodePrefix(base));
+  }
+  return findNearestMarkers(createColorIndex(shades), base.lab, 1)[0]?.marker;
+}

@@ -1,0 +1,37 @@
+import type { DocumentPicker } from './documentPicker';
+import type { FileSystem } from './fileSystem';
+import type { ImageEncoder } from './imageEncoder';
+import type { CameraPermission, ImagePicker } from './imagePicker';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { Share } from './share';
+import type {
+  Clipboard,
+  Clock,
+  DeviceLocale,
+  Haptics,
+  IdGenerator,
+  KeepAwake,
+  Printer,
+  SplashScreen,
+} from './system';
+import type { ZipArchive } from './zipArchive';
+
+/** Everything the app needs from its environment. Each entry point passes its own implementations. */
+export interface Services {
+  cameraPermission: CameraPermission;
+  clipboard: Clipboard;
+  clock: Clock;
+  deviceLocale: DeviceLocale;
+  documentPicker: DocumentPicker;
+  fileSystem: FileSystem;
+  haptics: Haptics;
+  idGenerator: IdGenerator;
+  imageEncoder: ImageEncoder;
+  imagePicker: ImagePicker;
+  keepAwake: KeepAwake;
+  printer: Printer;
+  share: Share;
+  splashScreen: SplashScreen;
+  storage: KeyValueStorage;
+  zipArchive: ZipArchive;
+}
