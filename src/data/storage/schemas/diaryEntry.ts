@@ -1,0 +1,14 @@
+import * as z from 'zod';
+import type { DiaryEntry } from '../../../domain/entities/diaryEntry';
+import { idSchema, photoNameSchema } from './fields';
+
+export const diaryEntrySchema: z.ZodType<DiaryEntry> = z.object({
+  id: idSchema,
+  title: z.string(),
+  date: z.iso.date(),
+  markerIds: z.array(idSchema),
+  photoNames: z.array(photoNameSchema),
+  hours: z.number().nonnegative().optional(),
+  rating: z.int().min(1).max(5).optional(),
+  notes: z.string().optional(),
+});

@@ -1,0 +1,8 @@
+import NativePrint from 'react-native-print';
+import type { Printer } from '../../domain/ports/system';
+
+export const printer: Printer = {
+  async printHtml(html, jobName) {
+    await NativePrint.print({ html, jobName });
+  },
+};
