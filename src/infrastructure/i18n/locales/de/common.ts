@@ -1,0 +1,33 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  done: 'Fertig',
+  save: 'Speichern',
+  edit: 'Bearbeiten',
+  delete: 'Löschen',
+  share: 'Teilen',
+  copy: 'Kopieren',
+  paste: 'Einfügen',
+  undo: 'Rückgängig',
+  reset: 'Zurücksetzen',
+  retry: 'Erneut versuchen',
+  easel: 'Staffelei',
+  showAll: 'Alle anzeigen',
+  showMore: 'Mehr anzeigen',
+  clearSearch: 'Suche löschen',
+  moreOptions: 'Weitere Optionen: {{title}}',
+  noResults: 'Nichts gefunden',
+  copied: 'In die Zwischenablage kopiert',
+  copyFailed: 'Kopieren nicht möglich',
+  shareFailed: 'Teilen nicht möglich. Versuche es erneut.',
+  tooLong: 'Verwende höchstens {{limit}} Zeichen',
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Was du hier geändert hast, ist noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+};

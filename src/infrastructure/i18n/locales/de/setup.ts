@@ -1,0 +1,24 @@
+import type { setup as english } from '../en/setup';
+
+export const setup: typeof english = {
+  tagline: 'Abgleichen, verblenden und planen mit deinen eigenen Markern. Offline und ohne Konto.',
+  start: 'Meine Marker auswählen',
+  skip: 'Überspringen',
+  progress: 'Schritt {{step}} von {{total}}',
+  brandsTitle: 'Welche Marken hast du?',
+  searchBrands: 'Marken suchen',
+  noBrand: 'Keine Marke oder Serie im Katalog heißt so.',
+  ownedCount_one: '{{count}} im Besitz',
+  ownedCount_other: '{{count}} im Besitz',
+  ownedOfTotal: '{{owned}} von {{total}} im Besitz',
+  finishWith_one: 'Mit {{count}} Marker abschließen',
+  finishWith_other: 'Mit {{count}} Markern abschließen',
+  finishEmpty: 'Ohne Marker fortfahren',
+  modes: {
+    sets: 'Sets',
+    singles: 'Einzelne Marker',
+  },
+  ownAll: 'Ganze Serie {{series}}',
+  setMissing: 'Dein Set ist nicht dabei?',
+  tickSingles: 'Marker einzeln abhaken',
+};

@@ -1,0 +1,22 @@
+export const setup = {
+  tagline: 'Match, blend and plan with the markers you own. Offline, with no account.',
+  start: 'Choose my markers',
+  skip: 'Skip',
+  progress: 'Step {{step}} of {{total}}',
+  brandsTitle: 'Which brands do you own?',
+  searchBrands: 'Search brands',
+  noBrand: 'No brand or series in the catalogue has that name.',
+  ownedCount_one: '{{count}} owned',
+  ownedCount_other: '{{count}} owned',
+  ownedOfTotal: '{{owned}} of {{total}} owned',
+  finishWith_one: 'Finish with {{count}} marker',
+  finishWith_other: 'Finish with {{count}} markers',
+  finishEmpty: 'Continue without markers',
+  modes: {
+    sets: 'Sets',
+    singles: 'Single markers',
+  },
+  ownAll: 'Own all {{series}}',
+  setMissing: 'Is your set not listed?',
+  tickSingles: 'Tick markers one by one',
+};

@@ -1,0 +1,33 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  done: 'Listo',
+  save: 'Guardar',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  share: 'Compartir',
+  copy: 'Copiar',
+  paste: 'Pegar',
+  undo: 'Deshacer',
+  reset: 'Restablecer',
+  retry: 'Reintentar',
+  easel: 'Caballete',
+  showAll: 'Mostrar todo',
+  showMore: 'Mostrar más',
+  clearSearch: 'Borrar búsqueda',
+  moreOptions: 'Más opciones: {{title}}',
+  noResults: 'Sin resultados',
+  copied: 'Copiado al portapapeles',
+  copyFailed: 'No se pudo copiar al portapapeles',
+  shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
+  tooLong: 'Usa como máximo {{limit}} caracteres',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has cambiado aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

@@ -1,0 +1,33 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  done: 'Terminé',
+  save: 'Enregistrer',
+  edit: 'Modifier',
+  delete: 'Supprimer',
+  share: 'Partager',
+  copy: 'Copier',
+  paste: 'Coller',
+  undo: 'Annuler',
+  reset: 'Réinitialiser',
+  retry: 'Réessayer',
+  easel: 'Chevalet',
+  showAll: 'Tout afficher',
+  showMore: 'Afficher plus',
+  clearSearch: 'Effacer la recherche',
+  moreOptions: 'Plus d’options : {{title}}',
+  noResults: 'Aucun résultat',
+  copied: 'Copié dans le presse-papiers',
+  copyFailed: 'Impossible de copier dans le presse-papiers',
+  shareFailed: 'Le partage a échoué. Réessayez.',
+  tooLong: 'Utilisez {{limit}} caractères au maximum',
+  discard: {
+    title: 'Abandonner les modifications ?',
+    message: 'Ce que vous avez modifié ici n’est pas enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer',
+  },
+};

@@ -1,0 +1,31 @@
+import type { colors as english } from '../en/colors';
+
+export const colors: typeof english = {
+  ownedFilter: 'I miei · {{total}}',
+  editCollection: 'Aggiungi o rimuovi pennarelli',
+  smallSwatches: 'Mostra campioni piccoli',
+  largeSwatches: 'Mostra campioni grandi',
+  sort: 'Ordina',
+  sortOrders: {
+    hue: 'Per tonalità',
+    code: 'Per codice',
+    lightness: 'Per luminosità',
+  },
+  showCount_one: 'Mostra {{count}} pennarello',
+  showCount_other: 'Mostra {{count}} pennarelli',
+  empty: {
+    title: 'Ancora nessun pennarello – aggiungine qualcuno',
+    message: 'Scegli un set intero in pochi tocchi o spunta i pennarelli uno a uno.',
+  },
+  browseCatalog: 'Sfoglia il catalogo',
+  searchCatalog: 'Cerca in tutto il catalogo',
+  noFilterResults: 'Nessun pennarello soddisfa tutti questi filtri.',
+  resetFilters: 'Reimposta i filtri',
+  hexHint: 'Un valore hex ha sei caratteri tra 0–9 e A–F dopo il #, come #3A7BD5.',
+  closestTo: 'I più simili a {{hex}}',
+  unknownMarkers: 'Fuori catalogo',
+  noSelection: {
+    title: 'Scegli un pennarello',
+    message: 'Scopri tonalità, sfumature ed equivalenti in ogni marca.',
+  },
+};

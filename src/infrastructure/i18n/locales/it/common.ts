@@ -1,0 +1,33 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Indietro',
+  cancel: 'Annulla',
+  close: 'Chiudi',
+  done: 'Fatto',
+  save: 'Salva',
+  edit: 'Modifica',
+  delete: 'Elimina',
+  share: 'Condividi',
+  copy: 'Copia',
+  paste: 'Incolla',
+  undo: 'Annulla',
+  reset: 'Reimposta',
+  retry: 'Riprova',
+  easel: 'Cavalletto',
+  showAll: 'Mostra tutto',
+  showMore: 'Mostra altri',
+  clearSearch: 'Cancella la ricerca',
+  moreOptions: 'Altre opzioni: {{title}}',
+  noResults: 'Nessun risultato',
+  copied: 'Copiato negli appunti',
+  copyFailed: 'Impossibile copiare negli appunti',
+  shareFailed: 'Condivisione non riuscita. Riprova.',
+  tooLong: 'Usa al massimo {{limit}} caratteri',
+  discard: {
+    title: 'Scartare le modifiche?',
+    message: 'Ciò che hai modificato qui non è stato salvato.',
+    confirm: 'Scarta',
+    cancel: 'Continua',
+  },
+};

@@ -1,0 +1,24 @@
+import type { setup as english } from '../en/setup';
+
+export const setup: typeof english = {
+  tagline: 'Abbina, sfuma e progetta con i pennarelli che hai. Offline e senza account.',
+  start: 'Scegli i miei pennarelli',
+  skip: 'Salta',
+  progress: 'Passo {{step}} di {{total}}',
+  brandsTitle: 'Quali marche hai?',
+  searchBrands: 'Cerca marche',
+  noBrand: 'Nessuna marca o serie del catalogo ha questo nome.',
+  ownedCount_one: 'Ne hai {{count}}',
+  ownedCount_other: 'Ne hai {{count}}',
+  ownedOfTotal: 'Ne hai {{owned}} su {{total}}',
+  finishWith_one: 'Termina con {{count}} pennarello',
+  finishWith_other: 'Termina con {{count}} pennarelli',
+  finishEmpty: 'Continua senza pennarelli',
+  modes: {
+    sets: 'Set',
+    singles: 'Singoli',
+  },
+  ownAll: 'Tutta la serie {{series}}',
+  setMissing: 'Il tuo set non è in elenco?',
+  tickSingles: 'Spunta i pennarelli uno a uno',
+};

@@ -1,0 +1,33 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Voltar',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  done: 'Concluir',
+  save: 'Salvar',
+  edit: 'Editar',
+  delete: 'Excluir',
+  share: 'Compartilhar',
+  copy: 'Copiar',
+  paste: 'Colar',
+  undo: 'Desfazer',
+  reset: 'Redefinir',
+  retry: 'Tentar de novo',
+  easel: 'Cavalete',
+  showAll: 'Mostrar tudo',
+  showMore: 'Mostrar mais',
+  clearSearch: 'Limpar busca',
+  moreOptions: 'Mais opções: {{title}}',
+  noResults: 'Nada encontrado',
+  copied: 'Copiado para a área de transferência',
+  copyFailed: 'Não foi possível copiar',
+  shareFailed: 'Não foi possível compartilhar. Tente de novo.',
+  tooLong: 'Use no máximo {{limit}} caracteres',
+  discard: {
+    title: 'Descartar as alterações?',
+    message: 'O que você alterou aqui ainda não foi salvo.',
+    confirm: 'Descartar',
+    cancel: 'Continuar editando',
+  },
+};

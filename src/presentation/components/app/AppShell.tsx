@@ -1,0 +1,59 @@
+import { PortalHost, PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { RootStack } from '../../navigation/RootStack';
+import { useOverlayStores, useServices } from '../../store/contexts';
+import { useAppTheme, useThemeName } from '../../theme/theme';
+import { Box } from '../common/Box';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { Snackbar } from './Snackbar';
+import { WriteFailureBanner } from './WriteFailureBanner';
+
+export interface AppShellProps {
+  initialNavigationState?: InitialState;
+}
+
+/** The screens and the layers above them. The whole shell shrinks to stay clear of the keyboard. */
+export function AppShell({ initialNavigationState }: AppShellProps): ReactElement {
+  const { splashScreen } = useServices();
+  const { colors } = useAppTheme();
+  const isDark = useThemeName() === 'dark';
+  const isModalOpen = useStore(useOverlayStores().modalStore, ({ openCount }) => openCount > 0);
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [isDark, colors],
+  );
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialNavigationState}
+      onReady={splashScreen.hideSplashScreen}
+    >
+      <PortalProvider shouldAddRootHost={false}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { backgroundColor: colors.background }]}
+        >
+          <Box flex={1}>
+            <Box flex={1} collapsable={false} aria-hidden={isModalOpen}>
+              <RootStack />
+            </Box>
+            <PortalHost name="root" />
+            <Snackbar />
+            <ConfirmationDialog />
+          </Box>
+          <WriteFailureBanner />
+        </KeyboardAvoidingView>
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

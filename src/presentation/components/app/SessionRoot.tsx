@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useSettings } from '../../hooks/useSettings';
+import { useServices } from '../../store/contexts';
+import { AppearanceProvider } from './AppearanceProvider';
+import { AppShell, type AppShellProps } from './AppShell';
+import { FailureScreen } from './FailureScreen';
+
+/** The app for a loaded session. The session lies outside the error boundary, so a crash loses no data. */
+export function SessionRoot(shellProps: AppShellProps): ReactElement {
+  const { deviceLocale, splashScreen } = useServices();
+
+  function renderFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
+    return (
+      <FailureScreen failure="crashed" splashScreen={splashScreen} onRetry={resetErrorBoundary} />
+    );
+  }
+
+  return (
+    <AppearanceProvider settings={useSettings()} deviceLocale={deviceLocale}>
+      <ErrorBoundary fallbackRender={renderFallback}>
+        <AppShell {...shellProps} />
+      </ErrorBoundary>
+    </AppearanceProvider>
+  );
+}

@@ -1,0 +1,32 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useOverlayStores } from '../../store/contexts';
+import { ButtonRow } from './ButtonRow';
+
+interface FooterProps {
+  /** Buttons, each with a `flex`. */
+  children: ReactNode;
+}
+
+/** The row of main actions at the bottom of a screen or sheet. The snackbar stays above it. */
+export function Footer({ children }: FooterProps): ReactElement {
+  const { footerStore } = useOverlayStores();
+  const [size, handleLayout] = useLayoutSize();
+
+  useEffect(() => {
+    if (!size) {
+      return undefined;
+    }
+    footerStore.setState(({ footerSizes }) => ({ footerSizes: [...footerSizes, size] }));
+    return () =>
+      footerStore.setState(({ footerSizes }) => ({
+        footerSizes: footerSizes.filter(otherSize => otherSize !== size),
+      }));
+  }, [footerStore, size]);
+
+  return (
+    <ButtonRow onLayout={handleLayout} paddingHorizontal="l" paddingVertical="m">
+      {children}
+    </ButtonRow>
+  );
+}

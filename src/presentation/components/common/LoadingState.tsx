@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useAppTheme } from '../../theme/theme';
+import { Box } from './Box';
+import { Text } from './Text';
+
+interface LoadingStateProps {
+  message: string;
+}
+
+export function LoadingState({ message }: LoadingStateProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Box
+      accessible
+      aria-busy
+      aria-live="polite"
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      padding="xl"
+      gap="l"
+    >
+      <ActivityIndicator size="large" color={colors.accent} />
+      <Text variant="bodyMuted" textAlign="center">
+        {message}
+      </Text>
+    </Box>
+  );
+}

@@ -1,0 +1,89 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '../../theme/theme';
+import { Box } from './Box';
+import { Text } from './Text';
+
+export interface SheetPanelProps {
+  title: string;
+  onClose: () => void;
+  /** Fills the height of the screen, which a virtualized list needs. Otherwise the content sets it. */
+  isFullHeight?: boolean;
+  /** Usually a ScrollContent or a list, then a Footer. */
+  children: ReactNode;
+}
+
+const ENTRY_OFFSET = 160;
+const DISMISS_DISTANCE = 80;
+
+/** The surface of a Sheet. Dragging its header down closes it. */
+export function SheetPanel({
+  title,
+  onClose,
+  isFullHeight,
+  children,
+}: SheetPanelProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { spacing } = useAppTheme();
+  const offsetY = useSharedValue(ENTRY_OFFSET);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      // onClose may ask for confirmation and keep the sheet open, so the panel always returns.
+      offsetY.set(withTiming(0));
+      if (translationY > DISMISS_DISTANCE) {
+        onClose();
+      }
+    });
+
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        isFullHeight && styles.fullHeight,
+        { marginTop: insets.top + spacing.xl },
+        offsetStyle,
+      ]}
+    >
+      <Box
+        role="dialog"
+        aria-label={title}
+        flexGrow={1}
+        flexShrink={1}
+        borderTopLeftRadius="sheet"
+        borderTopRightRadius="sheet"
+        backgroundColor="surfaceModal"
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <Box collapsable={false} paddingHorizontal="l" paddingVertical="m" gap="m">
+            <Box
+              alignSelf="center"
+              width={40}
+              height={4}
+              borderRadius="round"
+              backgroundColor="outline"
+            />
+            <Text role="heading" variant="sheetTitle" numberOfLines={2}>
+              {title}
+            </Text>
+          </Box>
+        </GestureDetector>
+        {children}
+      </Box>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 600 },
+  fullHeight: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Marker } from '../../../domain/entities/marker';
+import { getMatchQuality } from '../../../domain/matching/matchQuality';
+import { useInkLevel } from '../../hooks/useCollection';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Box } from '../common/Box';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { ColorStrip } from './ColorStrip';
+import { describeMarker, formatBrandAndSeries, getMarkerName, joinDetails } from './markerText';
+import { QualityLabel } from './QualityLabel';
+
+export interface MarkerRowProps {
+  marker: Marker;
+  onPress: (marker: Marker) => void;
+  /** A colour to compare with. It is drawn touching the marker's colour. */
+  referenceHex?: string;
+  deltaE?: number;
+  /** Labels owned markers. Set it in lists that mix owned and unowned ones. */
+  hasOwnedLabel?: boolean;
+  /** An additional line under the brand. */
+  note?: string;
+  /** A control at the end of the row, outside the row's own touch target. */
+  trailing?: ReactNode;
+}
+
+export function MarkerRow({
+  marker,
+  onPress,
+  referenceHex,
+  deltaE,
+  hasOwnedLabel,
+  note,
+  trailing,
+}: MarkerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDeltaE } = useFormatters();
+  const inkLevel = useInkLevel(marker.inkId);
+  const status = joinDetails(
+    hasOwnedLabel && inkLevel && t('markers.owned'),
+    inkLevel && inkLevel !== 'full' && t(`markers.inkLevel.${inkLevel}`),
+    marker.isMeasured && t('markers.measured'),
+  );
+  const quality =
+    deltaE !== undefined &&
+    `${t(`markers.quality.${getMatchQuality(deltaE)}`)}, ${formatDeltaE(deltaE)}`;
+
+  return (
+    <Box flexDirection="row" alignItems="center">
+      <Touchable
+        aria-label={describeMarker(t, marker, status, quality, note)}
+        onPress={() => onPress(marker)}
+        flex={1}
+        flexDirection="row"
+        alignItems="center"
+        gap="m"
+        minHeight={62}
+        paddingHorizontal="m"
+        paddingVertical="s"
+      >
+        <ColorStrip
+          colors={referenceHex ? [{ hex: referenceHex }, marker] : [marker]}
+          width={referenceHex ? 60 : 44}
+          height={44}
+        />
+        <Box flex={1}>
+          <Text numberOfLines={2}>
+            <Text variant="bodyStrong">{marker.code}</Text> {getMarkerName(t, marker)}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {formatBrandAndSeries(marker)}
+          </Text>
+          {status ? (
+            <Text variant="captionStrong" color="accentText">
+              {status}
+            </Text>
+          ) : null}
+          {note ? (
+            <Text variant="caption" color="text">
+              {note}
+            </Text>
+          ) : null}
+        </Box>
+        {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
+      </Touchable>
+      {trailing}
+    </Box>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { clamp } from '../../../domain/common/clamp';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { type Size, useLayoutSize } from '../../hooks/useLayoutSize';
+import { useAppTheme } from '../../theme/theme';
+import { Box } from '../common/Box';
+
+interface PhotoLayoutProps {
+  /** Fills the photo area, which does not scroll. */
+  photo: ReactNode;
+  imageSize: Size;
+  /** Usually a ScrollContent. */
+  children: ReactNode;
+}
+
+/** The photo's share of the height in portrait. */
+const MIN_HEIGHT_SHARE = 0.35;
+const MAX_HEIGHT_SHARE = 0.55;
+
+/** A photo above its results in portrait, and beside them in landscape. */
+export function PhotoLayout({ photo, imageSize, children }: PhotoLayoutProps): ReactElement {
+  const { spacing } = useAppTheme();
+  const isLandscape = useIsLandscape();
+  const [size, handleLayout] = useLayoutSize();
+  const portraitHeight =
+    size &&
+    clamp(
+      ((size.width - 2 * spacing.l) * imageSize.height) / imageSize.width,
+      size.height * MIN_HEIGHT_SHARE,
+      size.height * MAX_HEIGHT_SHARE,
+    );
+
+  return (
+    <Box flex={1} flexDirection={isLandscape ? 'row' : 'column'} onLayout={handleLayout}>
+      <Box
+        flex={isLandscape ? 1.2 : undefined}
+        height={isLandscape ? undefined : portraitHeight}
+        marginLeft="l"
+        marginRight={isLandscape ? 'none' : 'l'}
+        marginBottom="m"
+      >
+        {photo}
+      </Box>
+      <Box flex={1}>{children}</Box>
+    </Box>
+  );
+}

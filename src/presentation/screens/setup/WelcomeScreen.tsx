@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../components/common/Box';
+import { Button } from '../../components/common/Button';
+import { Footer } from '../../components/common/Footer';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { Text } from '../../components/common/Text';
+import { Wordmark } from '../../components/common/Wordmark';
+import { AppearanceControls } from '../../components/settings/AppearanceControls';
+import { MarkerLineupIllustration } from '../../components/setup/MarkerLineupIllustration';
+import { OnboardingScreen } from '../../components/setup/OnboardingScreen';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <OnboardingScreen stepNumber={1}>
+      <ScrollContent justifyContent="center">
+        <Box aria-hidden flexGrow={1} maxHeight={320}>
+          <Box style={StyleSheet.absoluteFill}>
+            <MarkerLineupIllustration />
+          </Box>
+        </Box>
+        <Wordmark />
+        <Text variant="bodyMuted" fontSize={17} lineHeight={25}>
+          {t('setup.tagline')}
+        </Text>
+        <AppearanceControls />
+      </ScrollContent>
+      <Footer>
+        <Button flex={1} label={t('setup.start')} onPress={() => navigation.navigate('Brands')} />
+      </Footer>
+    </OnboardingScreen>
+  );
+}
