@@ -1,0 +1,30 @@
+import { getBundledCatalog } from '../../src/data/catalog/loadCatalog';
+import { createPhotoPipeline } from '../../src/data/photos/photoPipeline';
+import { createPhotoStore } from '../../src/data/photos/photoStore';
+import type { UserData } from '../../src/data/storage/recordTypes';
+import type { Services } from '../../src/domain/ports/services';
+import { seedUserData } from '../../test/support/storage';
+import { createSampleCollection } from './sampleCollection';
+import type { SampleContext } from './sampleContext';
+
+type SampleFactory = (context: SampleContext) => Partial<UserData> | Promise<Partial<UserData>>;
+
+const SAMPLE_FACTORIES: SampleFactory[] = [createSampleCollection];
+
+export async function seedSampleData(services: Services): Promise<void> {
+  const generationId = await seedUserData(services, {});
+  const photoStore = createPhotoStore(services, createPhotoPipeline(services), generationId);
+  const context: SampleContext = {
+    catalog: getBundledCatalog(),
+    currentDate: services.clock.getCurrentDate(),
+    async saveSvgPhoto(svg) {
+      const image = await services.imageEncoder.loadImage(
+        `data:image/svg+xml,${encodeURIComponent(svg)}`,
+      );
+      return photoStore.savePhoto(image);
+    },
+  };
+  for (const createSample of SAMPLE_FACTORIES) {
+    await seedUserData(services, await createSample(context));
+  }
+}

@@ -1,0 +1,41 @@
+import type { Services } from '../../src/domain/ports/services';
+import { idGenerator } from '../../src/infrastructure/device/idGenerator';
+import { createMemoryZipArchive } from '../../test/fakes/memoryZipArchive';
+import { createBrowserFileSystem } from './browserFileSystem';
+import { createBrowserImageEncoder } from './browserImageEncoder';
+import { createBrowserDocumentPicker, createBrowserImagePicker } from './browserPickers';
+import { browserPrinter } from './browserPrinter';
+import { browserStorage } from './browserStorage';
+
+/** Stands in for device features that have no counterpart in a browser. */
+async function ignoreCall(): Promise<void> {}
+
+export async function createPreviewServices(query: URLSearchParams): Promise<Services> {
+  const fileSystem = await createBrowserFileSystem();
+  const documentPicker = createBrowserDocumentPicker(fileSystem);
+  return {
+    cameraPermission: {
+      requestAccess: async () => query.get('camera') !== 'denied',
+      openSettings: ignoreCall,
+    },
+    clipboard: navigator.clipboard,
+    clock: { getCurrentDate: () => new Date() },
+    deviceLocale: { getLanguageTags: () => [...navigator.languages] },
+    documentPicker,
+    fileSystem,
+    haptics: { triggerSelection: ignoreCall, triggerImpact: ignoreCall },
+    idGenerator,
+    imageEncoder: createBrowserImageEncoder(fileSystem),
+    imagePicker: createBrowserImagePicker(fileSystem),
+    keepAwake: { setEnabled: ignoreCall },
+    printer: browserPrinter,
+    // Shared text goes to the clipboard, and a shared file is downloaded.
+    share: {
+      shareText: text => navigator.clipboard.writeText(text).then(() => 'unknown'),
+      shareFile: file => documentPicker.saveFile(file).then(() => 'unknown'),
+    },
+    splashScreen: { hideSplashScreen: ignoreCall },
+    storage: browserStorage,
+    zipArchive: createMemoryZipArchive(fileSystem),
+  };
+}

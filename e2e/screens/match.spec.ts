@@ -1,0 +1,27 @@
+import { test } from '../support/fixtures';
+
+test('matching the example picture', async ({ app, t }) => {
+  await app.openRoute('Match');
+  await app.captureScreen('match-intro');
+  await app.pressControl(t('match.tryExample'));
+  await app.getControl('button', t('photos.lighting.fix')).waitFor();
+  await app.captureScreen('match-photo');
+  await app.tapPhoto(0.5, 0.42);
+  await app.captureScreen('match-results');
+  await app.pressControl(t('match.keep'));
+  await app.pressControl(t('photos.lighting.fix'));
+  await app.tapPhoto(0.8, 0.8);
+  await app.captureScreen('match-lighting');
+});
+
+test('photo failures', async ({ app, t }) => {
+  await app.openRoute('Match', { hasSampleData: false, query: { camera: 'denied' } });
+  await app.pressControl(t('photos.takePhoto'));
+  await app.captureScreen('match-permission');
+  await app.pressControl(t('common.cancel'));
+  await app.chooseFile(t('photos.choosePhoto'), Buffer.from('not an image'));
+  await app.captureScreen('match-unreadable');
+  await app.pressControl(t('match.tryExample'));
+  await app.tapPhoto(0.4, 0.7);
+  await app.captureScreen('match-no-markers');
+});

@@ -1,0 +1,17 @@
+import type { KeyValueStorage } from '../../src/domain/ports/keyValueStorage';
+
+export interface MemoryStorage extends KeyValueStorage {
+  values: Map<string, string>;
+}
+
+export function createMemoryStorage(): MemoryStorage {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getAllKeys: async () => [...values.keys()],
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    removeMany: async keys => keys.forEach(key => values.delete(key)),
+  };
+}
