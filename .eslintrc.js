@@ -69,8 +69,6 @@ module.exports = {
       files: ['*.ts', '*.tsx'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
-        // Allows `const Tile = memo(function Tile() {})`.
-        '@typescript-eslint/no-shadow': ['error', { ignoreOnInitialization: true }],
       },
     },
     {

@@ -4,12 +4,24 @@ import { createPhotoStore } from '../../src/data/photos/photoStore';
 import type { UserData } from '../../src/data/storage/recordTypes';
 import type { Services } from '../../src/domain/ports/services';
 import { seedUserData } from '../../test/support/storage';
+import { createSampleCharts } from './sampleCharts';
 import { createSampleCollection } from './sampleCollection';
 import type { SampleContext } from './sampleContext';
+import { createSampleDiary } from './sampleDiary';
+import { createSamplePalettes } from './samplePalettes';
+import { createSampleRecipes } from './sampleRecipes';
+import { createSampleWishlist } from './sampleWishlist';
 
 type SampleFactory = (context: SampleContext) => Partial<UserData> | Promise<Partial<UserData>>;
 
-const SAMPLE_FACTORIES: SampleFactory[] = [createSampleCollection];
+const SAMPLE_FACTORIES: SampleFactory[] = [
+  createSampleCollection,
+  createSamplePalettes,
+  createSampleRecipes,
+  createSampleCharts,
+  createSampleWishlist,
+  createSampleDiary,
+];
 
 export async function seedSampleData(services: Services): Promise<void> {
   const generationId = await seedUserData(services, {});

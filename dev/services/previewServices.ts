@@ -36,6 +36,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     },
     splashScreen: { hideSplashScreen: ignoreCall },
     storage: browserStorage,
+    widget: { requestUpdate: ignoreCall },
     zipArchive: createMemoryZipArchive(fileSystem),
   };
 }

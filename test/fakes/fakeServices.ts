@@ -33,6 +33,7 @@ export function createFakeServices() {
     share: { shareText: jest.fn(async () => 'unknown'), shareFile: jest.fn(async () => 'unknown') },
     splashScreen: { hideSplashScreen: jest.fn() },
     storage: createMemoryStorage(),
+    widget: { requestUpdate: jest.fn(async () => {}) },
     zipArchive: createMemoryZipArchive(fileSystem),
   };
 }

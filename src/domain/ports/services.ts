@@ -14,6 +14,7 @@ import type {
   Printer,
   SplashScreen,
 } from './system';
+import type { Widget } from './widget';
 import type { ZipArchive } from './zipArchive';
 
 /** Everything the app needs from its environment. Each entry point passes its own implementations. */
@@ -33,5 +34,6 @@ export interface Services {
   share: Share;
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
+  widget: Widget;
   zipArchive: ZipArchive;
 }

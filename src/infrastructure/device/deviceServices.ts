@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import type { Services } from '../../domain/ports/services';
+import { widget } from '../widget/widget';
 import { cameraPermission } from './cameraPermission';
 import { clipboard } from './clipboard';
 import { documentPicker } from './documentPicker';
@@ -31,5 +32,6 @@ export const deviceServices: Services = {
   share,
   splashScreen: { hideSplashScreen: hide },
   storage: keyValueStorage,
+  widget,
   zipArchive,
 };

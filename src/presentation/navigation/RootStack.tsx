@@ -6,10 +6,18 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { BrandSetupScreen } from '../screens/setup/BrandSetupScreen';
 import { BrandsScreen } from '../screens/setup/BrandsScreen';
 import { WelcomeScreen } from '../screens/setup/WelcomeScreen';
+import { chartScreens } from './featureScreens/chartScreens';
+import { collectionScreens } from './featureScreens/collectionScreens';
+import { diaryScreens } from './featureScreens/diaryScreens';
+import { ideaScreens } from './featureScreens/ideaScreens';
+import { paletteScreens } from './featureScreens/paletteScreens';
+import { recipeScreens } from './featureScreens/recipeScreens';
+import { sceneScreens } from './featureScreens/sceneScreens';
+import { shoppingScreens } from './featureScreens/shoppingScreens';
 import { Stack } from './stack';
 import { TabsScreen } from './TabsScreen';
 
-export const RootStack = memo(function RootStack(): ReactElement {
+export const RootStack = memo((): ReactElement => {
   const { onboardingDone } = useSettings();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -26,6 +34,15 @@ export const RootStack = memo(function RootStack(): ReactElement {
       <Stack.Screen name="MarkerDetail" component={MarkerDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      {paletteScreens}
+      {sceneScreens}
+      {recipeScreens}
+      {collectionScreens}
+      {chartScreens}
+      {shoppingScreens}
+      {ideaScreens}
+      {diaryScreens}
     </Stack.Navigator>
   );
 });
+RootStack.displayName = 'RootStack';

@@ -2,7 +2,10 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { ColorsScreen } from '../screens/colors/ColorsScreen';
+import { IdeasScreen } from '../screens/ideas/IdeasScreen';
 import { MatchScreen } from '../screens/match/MatchScreen';
+import { PalettesScreen } from '../screens/palettes/PalettesScreen';
+import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -18,6 +21,9 @@ export function TabsScreen(): ReactElement {
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, tabBarPosition }}>
       <Tabs.Screen name="Colors" component={ColorsScreen} />
       <Tabs.Screen name="Match" component={MatchScreen} />
+      <Tabs.Screen name="Palettes" component={PalettesScreen} />
+      <Tabs.Screen name="Tools" component={ToolsScreen} />
+      <Tabs.Screen name="Ideas" component={IdeasScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,5 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ChartRoutes } from './featureRoutes/chartRoutes';
+import type { CollectionRoutes } from './featureRoutes/collectionRoutes';
+import type { DiaryRoutes } from './featureRoutes/diaryRoutes';
+import type { IdeaRoutes } from './featureRoutes/ideaRoutes';
+import type { PaletteRoutes } from './featureRoutes/paletteRoutes';
+import type { RecipeRoutes } from './featureRoutes/recipeRoutes';
+import type { SceneRoutes } from './featureRoutes/sceneRoutes';
+import type { ShoppingRoutes } from './featureRoutes/shoppingRoutes';
 
 export type TabRoutes = {
   Colors: undefined;
@@ -9,7 +17,7 @@ export type TabRoutes = {
   Ideas: undefined;
 };
 
-export type StackRoutes = {
+type CoreRoutes = {
   Welcome: undefined;
   Brands: undefined;
   BrandSetup: { brandId: string; seriesId?: string };
@@ -18,6 +26,16 @@ export type StackRoutes = {
   Settings: undefined;
   About: undefined;
 };
+
+export type StackRoutes = CoreRoutes &
+  ChartRoutes &
+  CollectionRoutes &
+  DiaryRoutes &
+  IdeaRoutes &
+  PaletteRoutes &
+  RecipeRoutes &
+  SceneRoutes &
+  ShoppingRoutes;
 
 export type ScreenProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<
   StackRoutes,

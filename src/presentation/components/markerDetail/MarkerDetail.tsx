@@ -4,9 +4,11 @@ import { ScrollView } from 'react-native';
 import { isUnknownMarker, resolveMarker } from '../../../domain/catalog/resolveMarker';
 import { hasColor, type Marker } from '../../../domain/entities/marker';
 import { useCatalog } from '../../hooks/useCollection';
+import { DuplicateWarning } from '../buyCheck/DuplicateWarning';
 import { ContentColumn } from '../common/ContentColumn';
 import { Notice } from '../common/Notice';
 import { ScreenFrame } from '../common/ScreenFrame';
+import { MeasuredColorSection } from '../measuredColor/MeasuredColorSection';
 import { AlternativesSection } from './AlternativesSection';
 import { BlendSection } from './BlendSection';
 import { EquivalentsSection } from './EquivalentsSection';
@@ -44,6 +46,8 @@ export function MarkerDetail({ markerId, onOpenMarker }: MarkerDetailProps): Rea
         <ContentColumn padding="l" gap="l">
           <SeriesSelector marker={marker} onSelect={setSelectedMarkerId} />
           <OwnershipCard marker={marker} />
+          <DuplicateWarning marker={marker} onOpenMarker={onOpenMarker} />
+          <MeasuredColorSection marker={marker} />
           {marker.kind !== 'color' && (
             <Notice message={t(`markerDetail.notes.${isUnknown ? 'unknown' : marker.kind}`)} />
           )}

@@ -8,6 +8,7 @@ import { BackButton } from '../common/BackButton';
 import { Box } from '../common/Box';
 import { PaneContext } from '../common/paneContext';
 import { SwatchText } from '../markers/SwatchText';
+import { MarkerActions } from './MarkerActions';
 
 interface MarkerHeaderBarProps {
   marker: Marker;
@@ -34,6 +35,7 @@ export function MarkerHeaderBar({ marker, hasTitle }: MarkerHeaderBarProps): Rea
             </SwatchText>
           )}
         </Box>
+        <MarkerActions marker={marker} />
       </Box>
     </Box>
   );

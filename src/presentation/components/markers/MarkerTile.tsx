@@ -23,63 +23,71 @@ interface MarkerTileProps {
   hasOwnedBadge?: boolean;
 }
 
-export const MarkerTile = memo(function MarkerTile({
-  marker,
-  onPress,
-  deltaE,
-  isDense = false,
-  isSelected,
-  hasOwnedBadge,
-}: MarkerTileProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDeltaE } = useFormatters();
-  const inkLevel = useInkLevel(marker.inkId);
-  const badgeLevel = inkLevel === 'full' && !hasOwnedBadge ? undefined : inkLevel;
-  const status =
-    badgeLevel && t(badgeLevel === 'full' ? 'markers.owned' : `markers.inkLevel.${badgeLevel}`);
-  const measuredLabel = marker.isMeasured && t('markers.measured');
-  const deltaELabel = deltaE !== undefined && formatDeltaE(deltaE);
-  const overlays = (
-    <>
-      {isSelected && <SelectionRing borderRadius={isDense ? 'none' : 'swatch'} />}
-      {badgeLevel && <InkBadge inkLevel={badgeLevel} isIconOnly={isDense} />}
-    </>
-  );
+export const MarkerTile = memo(
+  ({
+    marker,
+    onPress,
+    deltaE,
+    isDense = false,
+    isSelected,
+    hasOwnedBadge,
+  }: MarkerTileProps): ReactElement => {
+    const { t } = useTranslation();
+    const { formatDeltaE } = useFormatters();
+    const inkLevel = useInkLevel(marker.inkId);
+    const badgeLevel = inkLevel === 'full' && !hasOwnedBadge ? undefined : inkLevel;
+    const status =
+      badgeLevel && t(badgeLevel === 'full' ? 'markers.owned' : `markers.inkLevel.${badgeLevel}`);
+    const measuredLabel = marker.isMeasured && t('markers.measured');
+    const deltaELabel = deltaE !== undefined && formatDeltaE(deltaE);
+    const overlays = (
+      <>
+        {isSelected && <SelectionRing borderRadius={isDense ? 'none' : 'swatch'} />}
+        {badgeLevel && <InkBadge inkLevel={badgeLevel} isIconOnly={isDense} />}
+      </>
+    );
 
-  return (
-    <Touchable
-      aria-label={describeMarker(t, marker, status, measuredLabel, deltaELabel)}
-      aria-selected={isSelected}
-      onPress={() => onPress(marker)}
-    >
-      {isDense ? (
-        <Swatch color={marker} height={MIN_TARGET_SIZE} alignItems="center" justifyContent="center">
-          <SwatchText backgroundHex={marker.hex} variant="microStrong" letterSpacing={-0.3}>
-            {marker.code}
-          </SwatchText>
-          {overlays}
-        </Swatch>
-      ) : (
-        <>
-          <TileSwatch marker={marker}>{overlays}</TileSwatch>
-          <Text variant="captionStrong" numberOfLines={1}>
-            {getMarkerName(t, marker) || marker.code}
-          </Text>
-          <Text variant="micro" numberOfLines={1}>
-            {marker.brandName}
-          </Text>
-          {measuredLabel && (
-            <Text variant="micro" color="accentText">
-              {measuredLabel}
+    return (
+      <Touchable
+        aria-label={describeMarker(t, marker, status, measuredLabel, deltaELabel)}
+        aria-selected={isSelected}
+        onPress={() => onPress(marker)}
+      >
+        {isDense ? (
+          <Swatch
+            color={marker}
+            height={MIN_TARGET_SIZE}
+            alignItems="center"
+            justifyContent="center"
+          >
+            <SwatchText backgroundHex={marker.hex} variant="microStrong" letterSpacing={-0.3}>
+              {marker.code}
+            </SwatchText>
+            {overlays}
+          </Swatch>
+        ) : (
+          <>
+            <TileSwatch marker={marker}>{overlays}</TileSwatch>
+            <Text variant="captionStrong" numberOfLines={1}>
+              {getMarkerName(t, marker) || marker.code}
             </Text>
-          )}
-          {deltaELabel && (
-            <Text variant="microStrong" color="accentText">
-              {deltaELabel}
+            <Text variant="micro" numberOfLines={1}>
+              {marker.brandName}
             </Text>
-          )}
-        </>
-      )}
-    </Touchable>
-  );
-});
+            {measuredLabel && (
+              <Text variant="micro" color="accentText">
+                {measuredLabel}
+              </Text>
+            )}
+            {deltaELabel && (
+              <Text variant="microStrong" color="accentText">
+                {deltaELabel}
+              </Text>
+            )}
+          </>
+        )}
+      </Touchable>
+    );
+  },
+);
+MarkerTile.displayName = 'MarkerTile';

@@ -10,6 +10,7 @@ import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { MarkerRow } from '../markers/MarkerRow';
 import { MatchList } from '../markers/MatchList';
+import { WishlistButton } from '../shopping/WishlistButton';
 
 interface MatchResultsProps {
   sampleHex: string;
@@ -49,6 +50,7 @@ export function MatchResults({ sampleHex }: MatchResultsProps): ReactElement {
               deltaE={catalogMatch.deltaE}
               referenceHex={sampleHex}
               hasOwnedLabel
+              trailing={<WishlistButton marker={catalogMatch.marker} />}
               onPress={openMarker}
             />
           </Card>

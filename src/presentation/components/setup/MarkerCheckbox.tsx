@@ -18,9 +18,7 @@ interface MarkerCheckboxProps {
   marker: Marker;
 }
 
-export const MarkerCheckbox = memo(function MarkerCheckbox({
-  marker,
-}: MarkerCheckboxProps): ReactElement {
+export const MarkerCheckbox = memo(({ marker }: MarkerCheckboxProps): ReactElement => {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const isOwned = useRecord('ownedMarkers', marker.id) !== undefined;
@@ -63,3 +61,4 @@ export const MarkerCheckbox = memo(function MarkerCheckbox({
     </Touchable>
   );
 });
+MarkerCheckbox.displayName = 'MarkerCheckbox';

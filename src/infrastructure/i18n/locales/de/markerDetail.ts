@@ -33,4 +33,5 @@ export const markerDetail: typeof english = {
     unknown:
       'Dieser Marker ist nicht im Katalog dieser Version. Alles, was du dazu erfasst hast, bleibt erhalten.',
   },
+  startPalette: 'Palette beginnen',
 };

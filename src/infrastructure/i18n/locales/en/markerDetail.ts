@@ -31,4 +31,5 @@ export const markerDetail = {
     unknown:
       'This marker is not in this version’s catalogue. Everything you recorded for it is kept.',
   },
+  startPalette: 'Start a palette',
 };

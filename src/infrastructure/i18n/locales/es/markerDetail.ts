@@ -33,4 +33,5 @@ export const markerDetail: typeof english = {
     unknown:
       'Este rotulador no está en el catálogo de esta versión. Se conserva todo lo que anotaste.',
   },
+  startPalette: 'Crear una paleta',
 };

@@ -33,4 +33,5 @@ export const markerDetail: typeof english = {
     unknown:
       'Ce marqueur ne figure pas dans le catalogue de cette version. Tout ce que vous avez noté est conservé.',
   },
+  startPalette: 'Créer une palette',
 };

@@ -34,4 +34,5 @@ export const markerDetail: typeof english = {
     unknown:
       'Questo pennarello non è nel catalogo di questa versione. Tutto ciò che hai annotato resta salvato.',
   },
+  startPalette: 'Crea una palette',
 };

@@ -33,4 +33,5 @@ export const markerDetail: typeof english = {
     unknown:
       'Este marcador não está no catálogo desta versão. Tudo o que você registrou foi mantido.',
   },
+  startPalette: 'Criar uma paleta',
 };

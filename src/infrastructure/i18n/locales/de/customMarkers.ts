@@ -1,0 +1,3 @@
+import type { customMarkers as english } from '../en/customMarkers';
+
+export const customMarkers: typeof english = {};

@@ -1,0 +1,3 @@
+import type { blends as english } from '../en/blends';
+
+export const blends: typeof english = {};

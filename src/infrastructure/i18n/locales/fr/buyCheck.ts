@@ -1,0 +1,3 @@
+import type { buyCheck as english } from '../en/buyCheck';
+
+export const buyCheck: typeof english = {};

@@ -1,0 +1,3 @@
+import type { ideaContent as english } from '../en/ideaContent';
+
+export const ideaContent: typeof english = {};

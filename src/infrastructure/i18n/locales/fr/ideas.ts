@@ -1,0 +1,3 @@
+import type { ideas as english } from '../en/ideas';
+
+export const ideas: typeof english = {};

@@ -1,0 +1,3 @@
+import type { photoPlan as english } from '../en/photoPlan';
+
+export const photoPlan: typeof english = {};

@@ -1,0 +1,3 @@
+import type { translator as english } from '../en/translator';
+
+export const translator: typeof english = {};

@@ -1,0 +1,3 @@
+import type { palettes as english } from '../en/palettes';
+
+export const palettes: typeof english = {};

@@ -1,0 +1,4 @@
+export type ChartRoutes = {
+  SwatchChart: undefined;
+  ChartReader: undefined;
+};

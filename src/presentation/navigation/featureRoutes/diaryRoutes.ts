@@ -1,0 +1,5 @@
+export type DiaryRoutes = {
+  DiaryEntry: { entryId: string };
+  DiaryEditor:
+    { entryId?: string; initialValues?: { title?: string; markerIds?: string[] } } | undefined;
+};

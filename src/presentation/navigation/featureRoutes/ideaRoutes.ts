@@ -1,0 +1,3 @@
+export type IdeaRoutes = {
+  IdeaDetail: { ideaId: string };
+};

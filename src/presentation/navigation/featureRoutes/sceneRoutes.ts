@@ -1,0 +1,3 @@
+export type SceneRoutes = {
+  SceneGallery: undefined;
+};

@@ -1,0 +1,5 @@
+export type ShoppingRoutes = {
+  BuyCheck: undefined;
+  ColorMap: undefined;
+  ShoppingList: undefined;
+};

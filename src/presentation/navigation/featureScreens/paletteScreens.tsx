@@ -1,0 +1,12 @@
+import { EaselScreen } from '../../screens/palettes/EaselScreen';
+import { PaletteEditorScreen } from '../../screens/palettes/PaletteEditorScreen';
+import { SchemePickerScreen } from '../../screens/palettes/SchemePickerScreen';
+import { Stack } from '../stack';
+
+export const paletteScreens = (
+  <Stack.Group>
+    <Stack.Screen name="PaletteEditor" component={PaletteEditorScreen} />
+    <Stack.Screen name="SchemePicker" component={SchemePickerScreen} />
+    <Stack.Screen name="Easel" component={EaselScreen} />
+  </Stack.Group>
+);

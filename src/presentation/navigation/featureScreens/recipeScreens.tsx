@@ -1,0 +1,12 @@
+import { RecipeEditorScreen } from '../../screens/recipes/RecipeEditorScreen';
+import { RecipesScreen } from '../../screens/recipes/RecipesScreen';
+import { TranslatorScreen } from '../../screens/recipes/TranslatorScreen';
+import { Stack } from '../stack';
+
+export const recipeScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Translator" component={TranslatorScreen} />
+    <Stack.Screen name="Recipes" component={RecipesScreen} />
+    <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+
+export function SwatchChartScreen(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+
+export function ColorMapScreen(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+
+export function ShoppingListScreen(): ReactElement | null {
+  return null;
+}
