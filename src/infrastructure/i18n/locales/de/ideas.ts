@@ -1,3 +1,9 @@
 import type { ideas as english } from '../en/ideas';
 
-export const ideas: typeof english = {};
+export const ideas: typeof english = {
+  viewLabel: 'Ansicht',
+  views: {
+    ideas: 'Ideen',
+    diary: 'Tagebuch',
+  },
+};

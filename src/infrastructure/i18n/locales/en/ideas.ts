@@ -1,1 +1,7 @@
-export const ideas = {};
+export const ideas = {
+  viewLabel: 'View',
+  views: {
+    ideas: 'Ideas',
+    diary: 'Diary',
+  },
+};

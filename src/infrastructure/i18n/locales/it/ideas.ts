@@ -1,3 +1,9 @@
 import type { ideas as english } from '../en/ideas';
 
-export const ideas: typeof english = {};
+export const ideas: typeof english = {
+  viewLabel: 'Vista',
+  views: {
+    ideas: 'Idee',
+    diary: 'Diario',
+  },
+};
