@@ -3,3 +3,5 @@ export interface WishlistItem {
   /** ISO 8601 timestamp. */
   addedAt: string;
 }
+
+export type WishlistItemsById = ReadonlyMap<string, WishlistItem>;
