@@ -59,6 +59,7 @@ function insertMatch(matches: MarkerMatch[], match: MarkerMatch, maxLength: numb
 
 /**
  * Returns the `resultCount` markers nearest to `targetLab` by exact CIEDE2000, nearest first.
+ * With `isCandidate`, only the markers that satisfy it are considered.
  *
  * The search moves outwards from the target's L* and evaluates the formula only for entries that
  * two lower bounds cannot exclude. docs/color-rules.md states the bounds.
@@ -67,6 +68,7 @@ export function findNearestMarkers(
   colorIndex: ColorIndex,
   targetLab: Lab,
   resultCount: number,
+  isCandidate?: (marker: Marker) => boolean,
 ): MarkerMatch[] {
   const { l, a, b } = targetLab;
   const targetChroma = Math.sqrt(a * a + b * b);
@@ -104,6 +106,9 @@ export function findNearestMarkers(
       rotationFactor * (deltaA * deltaA + deltaB * deltaB) >
       remainingBudget * maxChromaScale * maxChromaScale
     ) {
+      continue;
+    }
+    if (isCandidate && !isCandidate(entry.marker)) {
       continue;
     }
 
