@@ -1,1 +1,3 @@
-export const palettes = {};
+export const palettes = {
+  saved: '“{{name}}” saved to Palettes',
+};

@@ -1,3 +1,5 @@
 import type { palettes as english } from '../en/palettes';
 
-export const palettes: typeof english = {};
+export const palettes: typeof english = {
+  saved: '“{{name}}” salvata in Palette',
+};
