@@ -1,1 +1,8 @@
-export const recipes = {};
+export const recipes = {
+  markerList: {
+    hint: 'Tap a marker to move or remove it',
+    moveEarlier: 'Move {{code}} earlier',
+    moveLater: 'Move {{code}} later',
+    remove: 'Remove {{code}}',
+  },
+};
