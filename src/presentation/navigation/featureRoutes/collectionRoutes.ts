@@ -1,7 +1,7 @@
-import type { CustomMarker } from '../../../domain/entities/customMarker';
+import type { CustomMarkerValues } from '../../../domain/entities/customMarker';
 
 export type CollectionRoutes = {
   ImportExport: undefined;
   CustomMarkerEditor:
-    { markerId?: string; initialValues?: Partial<Omit<CustomMarker, 'id'>> } | undefined;
+    { markerId?: string; initialValues?: Partial<CustomMarkerValues> } | undefined;
 };

@@ -1,1 +1,30 @@
-export const customMarkers = {};
+export const customMarkers = {
+  newTitle: 'New custom marker',
+  editTitle: 'Edit custom marker',
+  preview: 'Preview: {{color}}',
+  noColor: 'No colour yet',
+  brandHint: 'Any brand, in the catalogue or not',
+  code: 'Code',
+  codeHint: 'As printed on the cap',
+  name: 'Name',
+  nameHint: 'Optional',
+  hex: 'Colour (hex)',
+  hexHint: 'Type it, or pick it from a photo of your swatch',
+  saveAndNext: 'Save and next',
+  saved: '{{code}} saved',
+  deleted: '{{code}} deleted',
+  removedButInUse: '{{code}} removed. Your palettes, recipes and diary keep its colour.',
+  inUse: 'To delete {{code}}, first take it out of your palettes, recipes and diary.',
+  photo: {
+    pick: 'Pick from a photo',
+    hint: 'Tap your swatch in the photo. For a truer colour, fix the lighting first.',
+    use: 'Use colour',
+  },
+  errors: {
+    missingBrand: 'Enter the brand',
+    missingCode: 'Enter the code',
+    invalidHex: 'Enter a hex value like #3A7BD5, or pick from a photo',
+    duplicateCustom: 'You have already added {{brand}} {{code}}. Use another code.',
+    duplicateBundled: '{{brand}} {{code}} is already in the catalogue. Search for it in Colours.',
+  },
+};
