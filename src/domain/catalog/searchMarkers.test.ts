@@ -1,0 +1,42 @@
+import { catalog } from '../../../test/support/markers';
+import { getInksByBrandId } from './brandInks';
+import { searchMarkers } from './searchMarkers';
+
+function searchInkIds(query, brandId) {
+  const candidates = brandId ? getInksByBrandId(catalog).get(brandId) : catalog.inks;
+  return searchMarkers({ catalog, candidates, familiesByWord: new Map() }, query).map(
+    ({ marker }) => marker.inkId,
+  );
+}
+
+test.each(['C-5', 'c5', ' c 5 ', 'Ｃ５', 'C–5'])('finds a code typed as %j', query => {
+  expect(searchInkIds(query, 'copic')[0]).toBe('copic:C-5');
+});
+
+test('ranks a current code before the same old code', () => {
+  expect(searchInkIds('R22', 'ohuhu').slice(0, 2)).toEqual(['ohuhu:R22', 'ohuhu:RV17']);
+});
+
+test('ranks an exact code before longer ones', () => {
+  expect(searchInkIds('E00', 'copic')).toEqual(['copic:E00', 'copic:E0000', 'copic:E000']);
+});
+
+test('ignores accents in a name', () => {
+  expect(searchInkIds('pále thistle')).toContain('copic:BV0000');
+});
+
+test('treats grey and gray as the same word', () => {
+  expect(searchInkIds('warm grey', 'copic')).toContain('copic:W-3');
+});
+
+test('narrows a code by a brand name', () => {
+  expect(searchInkIds('copic b24')).toEqual(['copic:B24']);
+});
+
+test('returns nothing for an incomplete hex value', () => {
+  expect(searchInkIds('#3A7B')).toEqual([]);
+});
+
+test('returns nothing for punctuation alone', () => {
+  expect(searchInkIds(' - ')).toEqual([]);
+});
