@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useSettings } from '../hooks/useSettings';
+import { BlendsScreen } from '../screens/blends/BlendsScreen';
 import { MarkerDetailScreen } from '../screens/markerDetail/MarkerDetailScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -32,6 +33,7 @@ export const RootStack = memo((): ReactElement => {
         <Stack.Screen name="BrandSetup" component={BrandSetupScreen} />
       </Stack.Group>
       <Stack.Screen name="MarkerDetail" component={MarkerDetailScreen} />
+      <Stack.Screen name="Blends" component={BlendsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       {paletteScreens}

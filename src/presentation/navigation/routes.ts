@@ -23,6 +23,7 @@ type CoreRoutes = {
   BrandSetup: { brandId: string; seriesId?: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   MarkerDetail: { markerId: string };
+  Blends: undefined;
   Settings: undefined;
   About: undefined;
 };

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { isUnknownMarker, resolveMarker } from '../../../domain/catalog/resolveMarker';
 import { hasColor, type Marker } from '../../../domain/entities/marker';
 import { useCatalog } from '../../hooks/useCollection';
+import { BestTrioSection } from '../blends/BestTrioSection';
 import { DuplicateWarning } from '../buyCheck/DuplicateWarning';
 import { ContentColumn } from '../common/ContentColumn';
 import { Notice } from '../common/Notice';
@@ -55,6 +56,7 @@ export function MarkerDetail({ markerId, onOpenMarker }: MarkerDetailProps): Rea
             <>
               <ShadesSection marker={marker} onOpenMarker={onOpenMarker} />
               <BlendSection marker={marker} />
+              <BestTrioSection marker={marker} />
               <AlternativesSection marker={marker} onOpenMarker={onOpenMarker} />
             </>
           )}

@@ -5,6 +5,7 @@ import { convertHexToLab } from '../../../domain/color/lab';
 import { matchSample } from '../../../domain/matching/matchSample';
 import { useCatalog, useCollection } from '../../hooks/useCollection';
 import { useAppNavigation, useOpenMarker } from '../../navigation/useAppNavigation';
+import { BestTrioSection } from '../blends/BestTrioSection';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
@@ -56,6 +57,7 @@ export function MatchResults({ sampleHex }: MatchResultsProps): ReactElement {
           </Card>
         </Section>
       )}
+      {ownedMatches.length > 0 && <BestTrioSection marker={ownedMatches[0].marker} />}
     </>
   );
 }

@@ -1,3 +1,17 @@
 import type { blends as english } from '../en/blends';
 
-export const blends: typeof english = {};
+export const blends: typeof english = {
+  intro:
+    'Hell, Mittel und Dunkel aus deinen Markern. Tippe auf einen Verlauf, um ihn auf der Staffelei zu öffnen.',
+  bestTrio: 'Bestes Trio mit {{code}}',
+  trioTitle: 'Verlauf {{light}}, {{mid}}, {{dark}}',
+  makerNumbering: 'Nach Herstellernummern',
+  saveRecipe: 'Als Rezept',
+  completes: 'Würde diesen Verlauf vervollständigen',
+  recipeSteps:
+    '1. Fülle die ganze Form mit {{light}}.\n2. Setze {{dark}} nass in die Schatten.\n3. Weiche die Kante mit {{mid}} auf.\n4. Gehe mit {{light}} noch einmal über alles.',
+  empty: {
+    title: 'Hier gibt es noch keine Verläufe',
+    message: 'Ein Verlauf braucht hellere und dunklere Marker in ähnlichem Farbton.',
+  },
+};

@@ -1,3 +1,51 @@
 import type { tools as english } from '../en/tools';
 
-export const tools: typeof english = {};
+export const tools: typeof english = {
+  groups: {
+    draw: 'Disegna',
+    shop: 'Acquista',
+    collection: 'Collezione',
+  },
+  items: {
+    ColorMap: {
+      title: 'Mappa dei colori',
+      hint: 'Scopri cosa manca alla tua collezione',
+    },
+    Translator: {
+      title: 'Traduttore di ricette',
+      hint: 'Segui ogni tutorial con i tuoi pennarelli',
+    },
+    Blends: {
+      title: 'Sfumature',
+      hint: 'I tuoi trii di chiaro, medio e scuro',
+    },
+    Recipes: {
+      title: 'Ricette',
+      hint: 'Le tue sfumature salvate, passo dopo passo',
+    },
+    BuyCheck: {
+      title: 'Prima di comprare',
+      hint: 'Ho già questo colore?',
+    },
+    ShoppingList: {
+      title: 'Lista della spesa',
+      hint: 'Desideri, ricariche e prossimi acquisti',
+    },
+    SwatchChart: {
+      title: 'Cartella colori',
+      hint: 'Stampala a colori o vuota',
+    },
+    ChartReader: {
+      title: 'Leggi una cartella',
+      hint: 'Misura il tuo vero inchiostro da una foto',
+    },
+    CustomMarkerEditor: {
+      title: 'Aggiungi un pennarello personalizzato',
+      hint: 'Per una marca che non è in catalogo',
+    },
+    ImportExport: {
+      title: 'Importa ed esporta',
+      hint: 'CSV o testo',
+    },
+  },
+};
