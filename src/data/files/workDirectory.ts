@@ -19,3 +19,16 @@ export async function createWorkDirectory({
 export function deleteWorkDirectories(fileSystem: FileSystem): Promise<void> {
   return deletePathIfPresent(fileSystem, getWorkRoot(fileSystem));
 }
+
+/** Runs `task` in a new work directory, and deletes the directory when the task settles. */
+export async function runInWorkDirectory<Result>(
+  services: Pick<Services, 'fileSystem' | 'idGenerator'>,
+  task: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = await createWorkDirectory(services);
+  try {
+    return await task(directory);
+  } finally {
+    await services.fileSystem.deletePath(directory);
+  }
+}

@@ -2,7 +2,14 @@ import type { ZodType } from 'zod';
 import { groupBy } from '../../domain/common/groupBy';
 import type { KeyValueStorage } from '../../domain/ports/keyValueStorage';
 import { createUserData, RECORD_DEFINITIONS, type RecordType, type UserData } from './recordTypes';
-import { HEADER_KEY, parseRecordKey, SCHEMA_VERSION, storageHeaderSchema } from './storageKeys';
+import {
+  HEADER_KEY,
+  parseRecordKey,
+  QUARANTINE_KEY_PREFIX,
+  SCHEMA_VERSION,
+  type StorageHeader,
+  storageHeaderSchema,
+} from './storageKeys';
 
 /** A stored value that is not valid JSON or does not match its schema. */
 export interface DamagedRecord {
@@ -16,6 +23,8 @@ export interface StoredData {
   generationId?: string;
   userData: UserData;
   damagedRecords: DamagedRecord[];
+  /** True when there are damagedRecords, or damaged values that were quarantined earlier. */
+  hasDamagedValues: boolean;
 }
 
 export class UnsupportedSchemaVersionError extends Error {
@@ -32,13 +41,17 @@ function parseStoredValue<Value>(schema: ZodType<Value>, rawValue: string): Valu
   }
 }
 
+export async function readHeader(storage: KeyValueStorage): Promise<StorageHeader | undefined> {
+  const values = await storage.getMany([HEADER_KEY]);
+  return parseStoredValue(storageHeaderSchema, values[HEADER_KEY] ?? '');
+}
+
 /** Without a readable header, the generation with the most records is taken as the current one. */
 async function readGenerationId(
   storage: KeyValueStorage,
   keysByGenerationId: Map<string | undefined, string[]>,
 ): Promise<string | undefined> {
-  const values = await storage.getMany([HEADER_KEY]);
-  const header = parseStoredValue(storageHeaderSchema, values[HEADER_KEY] ?? '');
+  const header = await readHeader(storage);
   if (header && header.schemaVersion > SCHEMA_VERSION) {
     throw new UnsupportedSchemaVersionError(header.schemaVersion);
   }
@@ -50,10 +63,8 @@ async function readGenerationId(
 
 /** Reads and validates the current generation. It never writes, so the widget can call it too. */
 export async function readStoredData(storage: KeyValueStorage): Promise<StoredData> {
-  const keysByGenerationId = groupBy(
-    await storage.getAllKeys(),
-    key => parseRecordKey(key)?.generationId,
-  );
+  const allKeys = await storage.getAllKeys();
+  const keysByGenerationId = groupBy(allKeys, key => parseRecordKey(key)?.generationId);
   const generationId = await readGenerationId(storage, keysByGenerationId);
   const keys = generationId ? (keysByGenerationId.get(generationId) ?? []) : [];
   const rawValues = await storage.getMany(keys);
@@ -70,5 +81,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<StoredDa
       return record ? [record] : [];
     }),
   );
-  return { generationId, userData, damagedRecords };
+  const hasDamagedValues =
+    damagedRecords.length > 0 || allKeys.some(key => key.startsWith(QUARANTINE_KEY_PREFIX));
+  return { generationId, userData, damagedRecords, hasDamagedValues };
 }

@@ -45,6 +45,8 @@ export interface RecordDefinition<StoredRecord> {
   schema: ZodType<StoredRecord>;
   getId: (record: StoredRecord) => string;
   getPhotoNames?: (record: StoredRecord) => string[];
+  /** Returns a copy of `record` that refers to `photoNames` instead. */
+  replacePhotoNames?: (record: StoredRecord, photoNames: string[]) => StoredRecord;
 }
 
 /** The id under which a type with at most one record stores it. */
@@ -56,6 +58,7 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
     schema: ownedMarkerSchema,
     getId: ({ markerId }) => markerId,
     getPhotoNames: ({ swatchPhotoName }) => (swatchPhotoName ? [swatchPhotoName] : []),
+    replacePhotoNames: (record, [swatchPhotoName]) => ({ ...record, swatchPhotoName }),
   },
   customMarkers: { schema: customMarkerSchema, getId: ({ id }) => id },
   measuredColors: { schema: measuredColorSchema, getId: ({ inkId }) => inkId },
@@ -65,11 +68,13 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
     schema: recipeSchema,
     getId: ({ id }) => id,
     getPhotoNames: ({ photoName }) => (photoName ? [photoName] : []),
+    replacePhotoNames: (record, [photoName]) => ({ ...record, photoName }),
   },
   diaryEntries: {
     schema: diaryEntrySchema,
     getId: ({ id }) => id,
     getPhotoNames: ({ photoNames }) => photoNames,
+    replacePhotoNames: (record, photoNames) => ({ ...record, photoNames }),
   },
   favoriteIdeas: { schema: favoriteIdeaSchema, getId: ({ ideaId }) => ideaId },
   wishlistItems: { schema: wishlistItemSchema, getId: ({ markerId }) => markerId },
@@ -97,4 +102,19 @@ export function listRecordPhotoNames<Type extends RecordType>(
 /** Returns the names of the photos that any record of `userData` refers to. */
 export function collectPhotoNames(userData: UserData): Set<string> {
   return new Set(RECORD_TYPES.flatMap(type => listRecordPhotoNames(type, userData[type])));
+}
+
+/** Returns a copy of `userData` whose records refer only to photos in `keptPhotoNames`. */
+export function filterPhotoNames(
+  userData: UserData,
+  keptPhotoNames: ReadonlySet<string>,
+): UserData {
+  return createUserData(type =>
+    userData[type].map(record => {
+      const photoNames = listRecordPhotoNames(type, [record]).filter(name =>
+        keptPhotoNames.has(name),
+      );
+      return RECORD_DEFINITIONS[type].replacePhotoNames?.(record, photoNames) ?? record;
+    }),
+  );
 }

@@ -19,6 +19,9 @@ export interface Repository {
   /** The readable records at the time of opening. */
   initialData: UserData;
   damagedRecords: readonly DamagedRecord[];
+  hasDamagedValues: boolean;
+  /** Buffers moving every damaged value to a key that later launches do not read. */
+  quarantineDamagedRecords(): void;
   /** Buffers `changes` until flushWrites. */
   enqueueChanges<Type extends RecordType>(
     type: Type,
@@ -42,8 +45,7 @@ export async function openRepository({
     enqueueWrite(HEADER_KEY, serializeHeader(generationId));
   }
 
-  function enqueueRecord(type: RecordType, recordId: string, value: string | null): void {
-    const key = createRecordKey(generationId, type, recordId);
+  function enqueueRecord(key: string, value: string | null): void {
     const damagedRecord = unpreservedRecords.get(key);
     if (damagedRecord) {
       enqueueWrite(createQuarantineKey(key, idGenerator.generateId()), damagedRecord.rawValue);
@@ -57,10 +59,17 @@ export async function openRepository({
     isFreshInstall,
     initialData: storedData.userData,
     damagedRecords: storedData.damagedRecords,
+    hasDamagedValues: storedData.hasDamagedValues,
+    quarantineDamagedRecords: () =>
+      [...unpreservedRecords.keys()].forEach(key => enqueueRecord(key, null)),
     enqueueChanges(type, { saved = [], deletedIds = [] }) {
       const { getId } = RECORD_DEFINITIONS[type];
-      saved.forEach(record => enqueueRecord(type, getId(record), JSON.stringify(record)));
-      deletedIds.forEach(recordId => enqueueRecord(type, recordId, null));
+      saved.forEach(record =>
+        enqueueRecord(createRecordKey(generationId, type, getId(record)), JSON.stringify(record)),
+      );
+      deletedIds.forEach(recordId =>
+        enqueueRecord(createRecordKey(generationId, type, recordId), null),
+      );
     },
     flushWrites,
   };

@@ -7,6 +7,11 @@ export const SCHEMA_VERSION = 1;
 /** Holds the StorageHeader. Switching its generationId replaces all user data in one write. */
 export const HEADER_KEY = 'header';
 
+/** Followed by a generationId that is deleted unless the header names it. */
+export const DISPOSABLE_KEY_PREFIX = 'disposable/';
+
+export const QUARANTINE_KEY_PREFIX = 'damaged/';
+
 export const storageHeaderSchema = z.object({
   schemaVersion: z.int(),
   generationId: z.string().regex(/^\w+$/),
@@ -29,7 +34,7 @@ export function parseRecordKey(key: string): { generationId: string; type: strin
   return namespace === 'records' ? { generationId, type } : undefined;
 }
 
-/** Returns the key that preserves an unreadable value when its own `key` is written again. */
+/** Returns the key that preserves an unreadable value when its own `key` is written again or deleted. */
 export function createQuarantineKey(key: string, uniqueId: string): string {
-  return `damaged/${uniqueId}/${key}`;
+  return `${QUARANTINE_KEY_PREFIX}${uniqueId}/${key}`;
 }

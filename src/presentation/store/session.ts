@@ -17,6 +17,7 @@ import type { Catalog } from '../../domain/entities/catalog';
 import type { CustomMarker } from '../../domain/entities/customMarker';
 import type { MeasuredColor } from '../../domain/entities/measuredColor';
 import type { Services } from '../../domain/ports/services';
+import { listOwnedWishlistItemIds } from '../../domain/shopping/wishlist';
 import { createRecordStore, type RecordStores } from './recordStore';
 
 /** The loaded user data with its stores and derived values. */
@@ -100,9 +101,22 @@ function createSession(services: Services, repository: Repository): Session {
   };
 }
 
+/** While the app runs, a bought marker's item is only hidden, so that any Undo brings it back. */
+function deleteOwnedWishlistItems({ stores, getCatalog, getCollection }: Session): void {
+  const deletedIds = listOwnedWishlistItemIds(
+    getCatalog(),
+    getCollection(),
+    stores.wishlistItems.getState(),
+  );
+  if (deletedIds.length > 0) {
+    stores.wishlistItems.applyChanges({ deletedIds });
+  }
+}
+
 /** Loads the stored data and deletes the files that the previous run left behind. */
 export async function openSession(services: Services): Promise<Session> {
   const session = createSession(services, await openRepository(services));
-  await deleteStaleFiles(services.fileSystem, session.repository, session.photoStore);
+  deleteOwnedWishlistItems(session);
+  await deleteStaleFiles(services, session.repository, session.photoStore);
   return session;
 }

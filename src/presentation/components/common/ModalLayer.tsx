@@ -7,8 +7,8 @@ import { useAppTheme } from '../../theme/theme';
 import { Box, type BoxProps } from './Box';
 
 interface ModalLayerProps extends BoxProps {
-  /** Called for a tap on the backdrop, Android back and the screen reader's escape gesture. */
-  onClose: () => void;
+  /** Called for a tap on the backdrop, Android back and the screen reader's escape gesture. Omit it to block the app. */
+  onClose?: () => void;
 }
 
 const FADE_DURATION_MS = 150;
@@ -30,7 +30,7 @@ export function ModalLayer({ onClose, ...boxProps }: ModalLayerProps): ReactElem
   useEffect(() => {
     modalStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      latestOnClose.current();
+      latestOnClose.current?.();
       return true;
     });
     return () => {
@@ -51,7 +51,8 @@ export function ModalLayer({ onClose, ...boxProps }: ModalLayerProps): ReactElem
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={() => onClose()}
+        disabled={!onClose}
+        onPress={() => onClose?.()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <Box flex={1} pointerEvents="box-none" {...boxProps} />

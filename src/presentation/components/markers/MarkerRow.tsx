@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Marker } from '../../../domain/entities/marker';
+import type { InkLevel } from '../../../domain/entities/ownedMarker';
 import { getMatchQuality } from '../../../domain/matching/matchQuality';
 import { useInkLevel } from '../../hooks/useCollection';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -19,6 +20,8 @@ export interface MarkerRowProps {
   deltaE?: number;
   /** Labels owned markers. Set it in lists that mix owned and unowned ones. */
   hasOwnedLabel?: boolean;
+  /** The level of this very marker, in place of the best level of its ink. */
+  inkLevel?: InkLevel;
   /** An additional line under the brand. */
   note?: string;
   /** A control at the end of the row, outside the row's own touch target. */
@@ -31,12 +34,14 @@ export function MarkerRow({
   referenceHex,
   deltaE,
   hasOwnedLabel,
+  inkLevel: markerInkLevel,
   note,
   trailing,
 }: MarkerRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDeltaE } = useFormatters();
-  const inkLevel = useInkLevel(marker.inkId);
+  const bestInkLevel = useInkLevel(marker.inkId);
+  const inkLevel = markerInkLevel ?? bestInkLevel;
   const status = joinDetails(
     hasOwnedLabel && inkLevel && t('markers.owned'),
     inkLevel && inkLevel !== 'full' && t(`markers.inkLevel.${inkLevel}`),

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Marker } from '../../../domain/entities/marker';
+import { DamagedRecordsNotice } from '../../components/backup/DamagedRecordsNotice';
 import { ColorResults } from '../../components/colors/ColorResults';
 import { FilterChips } from '../../components/colors/FilterChips';
 import { useColorBrowser } from '../../components/colors/useColorBrowser';
@@ -67,6 +68,7 @@ export function ColorsScreen(): ReactElement {
   return (
     <SplitView detail={detail}>
       <TabScreen title={t('app.tabs.colors')} actions={actions}>
+        <DamagedRecordsNotice />
         <Box paddingTop="xs" paddingBottom="s" gap="s">
           <Box paddingHorizontal="l">
             <SearchField

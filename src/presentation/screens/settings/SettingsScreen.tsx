@@ -1,6 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackupSection } from '../../components/backup/BackupSection';
+import { EraseDataRow } from '../../components/backup/EraseDataRow';
 import { Card } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -17,6 +19,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Section title={t('settings.appearance')}>
           <AppearanceControls />
         </Section>
+        <BackupSection />
         <Section title={t('settings.about.title')}>
           <Card>
             <ListRow
@@ -27,6 +30,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </Card>
         </Section>
+        <Card>
+          <EraseDataRow />
+        </Card>
       </ScrollContent>
     </StackScreen>
   );

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RestoreRow } from '../../components/backup/RestoreRow';
 import { Box } from '../../components/common/Box';
 import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
 import { Footer } from '../../components/common/Footer';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Text } from '../../components/common/Text';
@@ -27,6 +29,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           {t('setup.tagline')}
         </Text>
         <AppearanceControls />
+        <Card>
+          <RestoreRow />
+        </Card>
       </ScrollContent>
       <Footer>
         <Button flex={1} label={t('setup.start')} onPress={() => navigation.navigate('Brands')} />
