@@ -63,7 +63,7 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
   customMarkers: { schema: customMarkerSchema, getId: ({ id }) => id },
   measuredColors: { schema: measuredColorSchema, getId: ({ inkId }) => inkId },
   palettes: { schema: paletteSchema, getId: ({ id }) => id },
-  paletteDrafts: { schema: paletteDraftSchema, getId: () => SINGLETON_ID },
+  paletteDrafts: { schema: paletteDraftSchema, getId: ({ id }) => id },
   recipes: {
     schema: recipeSchema,
     getId: ({ id }) => id,

@@ -11,7 +11,13 @@ import { Box } from '../common/Box';
 import { FramedPhoto } from './FramedPhoto';
 import { Loupe } from './Loupe';
 import { usePinchZoom } from './usePinchZoom';
-import { convertToImagePoint, convertToViewPoint, INITIAL_ZOOM, type ViewPoint } from './viewport';
+import {
+  convertToImagePoint,
+  convertToViewPoint,
+  type ImageFrame,
+  INITIAL_ZOOM,
+  type ViewPoint,
+} from './viewport';
 
 export interface PhotoSample {
   point: ImagePoint;
@@ -26,6 +32,10 @@ interface PhotoSamplerProps {
   onMovePoint: (point: ImagePoint) => void;
   /** Called for a tap, and when a drag ends. */
   onSelectPoint: (point: ImagePoint) => void;
+  /** The name that screen readers announce. */
+  label?: string;
+  /** Draws between the photo and the loupe, following the zoom. */
+  renderOverlay?: (frame: ImageFrame) => ReactNode;
   /** Controls that are positioned over the photo. */
   children?: ReactNode;
 }
@@ -46,6 +56,8 @@ export function PhotoSampler({
   sample,
   onMovePoint,
   onSelectPoint,
+  label,
+  renderOverlay,
   children,
 }: PhotoSamplerProps): ReactElement {
   const { t } = useTranslation();
@@ -87,7 +99,7 @@ export function PhotoSampler({
         <Box
           accessible
           role="img"
-          aria-label={t('photos.sampler.label')}
+          aria-label={label ?? t('photos.sampler.label')}
           accessibilityActions={MOVE_DIRECTIONS.map(name => ({
             name,
             label: t(`photos.sampler.move.${name}`),
@@ -97,6 +109,7 @@ export function PhotoSampler({
           flex={1}
         >
           {viewSize && <FramedPhoto uri={photo.displayUri} frame={frame} />}
+          {viewSize && renderOverlay?.(frame)}
           {viewSize && sample && (
             <Loupe
               uri={photo.displayUri}

@@ -3,7 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Marker } from '../../../domain/entities/marker';
+import { isCustomMarker, type Marker } from '../../../domain/entities/marker';
 import { DamagedRecordsNotice } from '../../components/backup/DamagedRecordsNotice';
 import { ColorResults } from '../../components/colors/ColorResults';
 import { FilterChips } from '../../components/colors/FilterChips';
@@ -15,6 +15,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { SplitView } from '../../components/common/SplitView';
 import { TabScreen } from '../../components/common/TabScreen';
 import { MarkerDetail } from '../../components/markerDetail/MarkerDetail';
+import { useCatalog } from '../../hooks/useCollection';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -25,6 +26,7 @@ export function ColorsScreen(): ReactElement {
   const isTablet = useIsTablet();
   const { isGridDense } = useSettings();
   const updateSettings = useUpdateSettings();
+  const catalog = useCatalog();
   const browser = useColorBrowser();
   const [selectedMarker, setSelectedMarker] = useState<Marker>();
 
@@ -52,18 +54,21 @@ export function ColorsScreen(): ReactElement {
       />
     </>
   );
-  const detail = selectedMarker ? (
-    <MarkerDetail
-      key={selectedMarker.id}
-      markerId={selectedMarker.id}
-      onOpenMarker={selectMarker}
-    />
-  ) : (
-    <DetailPlaceholder
-      title={t('colors.noSelection.title')}
-      message={t('colors.noSelection.message')}
-    />
-  );
+  const isSelectionDeleted =
+    selectedMarker && isCustomMarker(selectedMarker) && !catalog.markersById.has(selectedMarker.id);
+  const detail =
+    selectedMarker && !isSelectionDeleted ? (
+      <MarkerDetail
+        key={selectedMarker.id}
+        markerId={selectedMarker.id}
+        onOpenMarker={selectMarker}
+      />
+    ) : (
+      <DetailPlaceholder
+        title={t('colors.noSelection.title')}
+        message={t('colors.noSelection.message')}
+      />
+    );
 
   return (
     <SplitView detail={detail}>
