@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { DiaryEntry } from '../../../domain/entities/diaryEntry';
+import { type DiaryEntry, MAX_RATING } from '../../../domain/entities/diaryEntry';
 import { idSchema, photoNameSchema } from './fields';
 
 export const diaryEntrySchema: z.ZodType<DiaryEntry> = z.object({
@@ -9,6 +9,6 @@ export const diaryEntrySchema: z.ZodType<DiaryEntry> = z.object({
   markerIds: z.array(idSchema),
   photoNames: z.array(photoNameSchema),
   hours: z.number().nonnegative().optional(),
-  rating: z.int().min(1).max(5).optional(),
+  rating: z.int().min(1).max(MAX_RATING).optional(),
   notes: z.string().optional(),
 });
