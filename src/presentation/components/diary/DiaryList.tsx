@@ -1,11 +1,93 @@
-// SCAFFOLD
-import type { ReactElement } from 'react';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { groupEntriesByMonth, parseMonth } from '../../../domain/diary/months';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Box } from '../common/Box';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { EmptyState } from '../common/EmptyState';
+import { PrivacyNote } from '../common/PrivacyNote';
+import { ScrollContent } from '../common/ScrollContent';
+import { TileGrid } from '../common/TileGrid';
+import { DiaryCard } from './DiaryCard';
+import { DiaryIllustration } from './DiaryIllustration';
+import { DiaryTotalsCard } from './DiaryTotalsCard';
+import { useDiaryEntries } from './useDiaryEntries';
+import { useDiaryFormatters } from './useDiaryFormatters';
 
 interface DiaryListProps {
   selectedEntryId?: string;
   onSelect: (entryId: string) => void;
 }
 
-export function DiaryList(_props: DiaryListProps): ReactElement | null {
-  return null;
+/** Gives two columns on a 320 pt phone. */
+const MIN_CARD_WIDTH = 136;
+
+export function DiaryList({ selectedEntryId, onSelect }: DiaryListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatMonthAndYear } = useDiaryFormatters();
+  const entries = useDiaryEntries();
+  const sections = useMemo(
+    () =>
+      Array.from(groupEntriesByMonth(entries), ([month, items]) => ({
+        title: formatMonthAndYear(parseMonth(month)),
+        items,
+      })),
+    [entries, formatMonthAndYear],
+  );
+  const newEntryButton = (
+    <Button
+      flex={1}
+      icon={Plus}
+      isCompact={entries.length > 0}
+      label={t('diary.newEntry')}
+      onPress={() => navigation.navigate('DiaryEditor')}
+    />
+  );
+
+  if (entries.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          title={t('diary.empty.title')}
+          message={t('diary.empty.message')}
+          illustration={<DiaryIllustration />}
+        >
+          {newEntryButton}
+        </EmptyState>
+        <PrivacyNote message={t('diary.photos.privacy')} />
+      </ScrollContent>
+    );
+  }
+
+  const header = (
+    <Box paddingTop="xs" paddingBottom="s" gap="s">
+      <DiaryTotalsCard entries={entries} />
+      <ButtonRow>
+        <Button
+          flex={1}
+          variant="secondary"
+          isCompact
+          icon={ChartColumn}
+          label={t('diary.statistics.title')}
+          onPress={() => navigation.navigate('DiaryStatistics')}
+        />
+        {newEntryButton}
+      </ButtonRow>
+    </Box>
+  );
+
+  return (
+    <TileGrid
+      header={header}
+      sections={sections}
+      minTileWidth={MIN_CARD_WIDTH}
+      renderTile={entry => (
+        <DiaryCard entry={entry} isSelected={entry.id === selectedEntryId} onPress={onSelect} />
+      )}
+    />
+  );
 }

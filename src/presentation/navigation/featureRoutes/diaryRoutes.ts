@@ -2,4 +2,6 @@ export type DiaryRoutes = {
   DiaryEntry: { entryId: string };
   DiaryEditor:
     { entryId?: string; initialValues?: { title?: string; markerIds?: string[] } } | undefined;
+  DiaryPhotos: { photoNames: string[]; initialIndex: number };
+  DiaryStatistics: undefined;
 };
