@@ -1,12 +1,9 @@
-import type { Recipe } from '../../../domain/entities/recipe';
+import type { RecipeContent } from '../../../domain/entities/recipe';
 
 export type RecipeRoutes = {
   Translator: undefined;
   Recipes: undefined;
-  RecipeEditor:
-    | {
-        recipeId?: string;
-        initialValues?: Partial<Pick<Recipe, 'title' | 'steps' | 'markerIds' | 'sourceBrandId'>>;
-      }
-    | undefined;
+  RecipeDetail: { recipeId: string };
+  /** Edits the recipe `recipeId`, or creates one that starts with `initialValues`. */
+  RecipeEditor: { recipeId?: string; initialValues?: Partial<RecipeContent> } | undefined;
 };

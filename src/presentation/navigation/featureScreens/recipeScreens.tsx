@@ -1,3 +1,4 @@
+import { RecipeDetailScreen } from '../../screens/recipes/RecipeDetailScreen';
 import { RecipeEditorScreen } from '../../screens/recipes/RecipeEditorScreen';
 import { RecipesScreen } from '../../screens/recipes/RecipesScreen';
 import { TranslatorScreen } from '../../screens/recipes/TranslatorScreen';
@@ -7,6 +8,7 @@ export const recipeScreens = (
   <Stack.Group>
     <Stack.Screen name="Translator" component={TranslatorScreen} />
     <Stack.Screen name="Recipes" component={RecipesScreen} />
+    <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
     <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
   </Stack.Group>
 );

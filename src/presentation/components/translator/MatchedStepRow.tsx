@@ -1,0 +1,76 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { getMatchQuality } from '../../../domain/matching/matchQuality';
+import type { MatchedStep } from '../../../domain/recipes/translateRecipe';
+import { useInkLevel } from '../../hooks/useCollection';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Box } from '../common/Box';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { describeMarker, joinDetails } from '../markers/markerText';
+import { QualityLabel } from '../markers/QualityLabel';
+import { StepSwatches } from './StepSwatches';
+
+interface MatchedStepRowProps {
+  step: MatchedStep;
+  onPress: () => void;
+}
+
+/** In a narrower window, at the default text size, the quality label moves below the name. */
+const MIN_INLINE_QUALITY_WIDTH = 375;
+
+export function MatchedStepRow({ step, onPress }: MatchedStepRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDeltaE } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const { source, marker, deltaE, warning } = step;
+  const isStacked = width / fontScale < MIN_INLINE_QUALITY_WIDTH;
+  const inkStatus = useInkLevel(marker.inkId) === 'low' && t('markers.inkLevel.low');
+  const quality =
+    deltaE !== undefined &&
+    `${t(`markers.quality.${getMatchQuality(deltaE)}`)}, ${formatDeltaE(deltaE)}`;
+  const warningText =
+    warning &&
+    t(`translator.warnings.${warning.kind}`, {
+      code: marker.code,
+      otherCode: warning.otherStep.marker.code,
+      otherSourceCode: warning.otherStep.source.code,
+    });
+
+  return (
+    <Touchable
+      aria-label={`${source.code}: ${describeMarker(t, marker, inkStatus, quality, warningText)}`}
+      onPress={() => onPress()}
+      paddingHorizontal="m"
+      paddingVertical="s"
+      gap="s"
+    >
+      <Box flexDirection="row" alignItems="center" gap="m">
+        <StepSwatches source={source} marker={marker} />
+        <Box
+          flex={1}
+          flexDirection={isStacked ? 'column' : 'row'}
+          alignItems={isStacked ? 'stretch' : 'center'}
+          columnGap="s"
+        >
+          <Box flexGrow={1} flexShrink={1}>
+            <Text numberOfLines={2}>{marker.name || marker.code}</Text>
+            <Text variant="caption">{joinDetails(marker.brandName, inkStatus)}</Text>
+          </Box>
+          {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
+        </Box>
+      </Box>
+      {warningText ? (
+        <Box flexDirection="row" gap="s">
+          <Icon icon={TriangleAlert} size={15} color="accentText" />
+          <Text variant="captionStrong" color="accentText" flex={1}>
+            {warningText}
+          </Text>
+        </Box>
+      ) : null}
+    </Touchable>
+  );
+}
