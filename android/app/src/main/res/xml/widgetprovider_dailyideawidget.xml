@@ -7,6 +7,7 @@
     android:resizeMode="horizontal|vertical"
     android:description="@string/widget_dailyideawidget_description"
     android:initialLayout="@layout/rn_widget"
+    android:previewImage="@drawable/widget_dailyideawidget_preview"
     android:updatePeriodMillis="3600000"
     android:widgetCategory="home_screen">
 </appwidget-provider>
