@@ -8,7 +8,8 @@ import { useInkLevel } from '../../hooks/useCollection';
 import { MIN_TARGET_SIZE, useAppTheme } from '../../theme/theme';
 import { Box } from '../common/Box';
 import { Touchable } from '../common/Touchable';
-import { useWishlistToggle } from './useWishlistToggle';
+import { useIsOnWishlist } from './useIsOnWishlist';
+import { useShoppingActions } from './useShoppingActions';
 
 interface WishlistButtonProps {
   marker: Marker;
@@ -24,7 +25,8 @@ export function WishlistButton({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isOwned = useInkLevel(marker.inkId) !== undefined;
-  const { isOnWishlist, toggleWishlistItem } = useWishlistToggle(marker);
+  const isOnWishlist = useIsOnWishlist(marker);
+  const { toggleWishlistItem } = useShoppingActions();
   if (isOwned || isUnknownMarker(marker)) {
     return null;
   }
@@ -35,7 +37,7 @@ export function WishlistButton({
       role="checkbox"
       aria-label={t('shopping.wishlist.toggle', { code: marker.code })}
       aria-checked={isOnWishlist}
-      onPress={toggleWishlistItem}
+      onPress={() => toggleWishlistItem(marker)}
       width={MIN_TARGET_SIZE}
       height={MIN_TARGET_SIZE}
       alignItems="center"

@@ -2,4 +2,5 @@ export type ShoppingRoutes = {
   BuyCheck: undefined;
   ColorMap: undefined;
   ShoppingList: undefined;
+  SetCheck: { setId: string };
 };

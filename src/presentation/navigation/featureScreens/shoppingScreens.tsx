@@ -1,5 +1,6 @@
 import { BuyCheckScreen } from '../../screens/buyCheck/BuyCheckScreen';
 import { ColorMapScreen } from '../../screens/colorMap/ColorMapScreen';
+import { SetCheckScreen } from '../../screens/shopping/SetCheckScreen';
 import { ShoppingListScreen } from '../../screens/shopping/ShoppingListScreen';
 import { Stack } from '../stack';
 
@@ -8,5 +9,6 @@ export const shoppingScreens = (
     <Stack.Screen name="BuyCheck" component={BuyCheckScreen} />
     <Stack.Screen name="ColorMap" component={ColorMapScreen} />
     <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
+    <Stack.Screen name="SetCheck" component={SetCheckScreen} />
   </Stack.Group>
 );

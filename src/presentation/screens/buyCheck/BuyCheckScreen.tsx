@@ -1,6 +1,59 @@
-// SCAFFOLD
-import type { ReactElement } from 'react';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { type DecodedPhoto, decodePhoto } from '../../../data/photos/decodePhoto';
+import type { PhotoSource } from '../../../domain/ports/imagePicker';
+import { CodeEntry } from '../../components/buyCheck/CodeEntry';
+import { SwatchCheck } from '../../components/buyCheck/SwatchCheck';
+import { Box } from '../../components/common/Box';
+import { IconButton } from '../../components/common/IconButton';
+import { LoadingState } from '../../components/common/LoadingState';
+import { StackScreen } from '../../components/common/StackScreen';
+import { PhotoSourceSheet } from '../../components/photos/PhotoSourceSheet';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 
-export function BuyCheckScreen(): ReactElement | null {
-  return null;
+export function BuyCheckScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isBusy, pickPhoto } = usePhotoPicker();
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const [scan, setScan] = useState<{ photo: DecodedPhoto; scanNumber: number }>();
+
+  /** A cancelled or failed pick keeps the current photo or code. */
+  async function scanSwatch(source: PhotoSource): Promise<void> {
+    const photo = await pickPhoto(source, decodePhoto);
+    if (photo) {
+      setScan({ photo, scanNumber: (scan?.scanNumber ?? 0) + 1 });
+    }
+  }
+
+  function openSourceSheet(): void {
+    setIsSourceSheetOpen(true);
+  }
+
+  return (
+    <StackScreen
+      title={t('buyCheck.title')}
+      actions={<IconButton icon={ScanLine} label={t('buyCheck.scan')} onPress={openSourceSheet} />}
+      isFullWidth={scan !== undefined}
+    >
+      {scan ? (
+        <SwatchCheck key={scan.scanNumber} photo={scan.photo} onClose={() => setScan(undefined)} />
+      ) : (
+        <CodeEntry onScan={openSourceSheet} />
+      )}
+      {isBusy && (
+        <Box backgroundColor="background" style={StyleSheet.absoluteFill}>
+          <LoadingState message={t('photos.reading')} />
+        </Box>
+      )}
+      {isSourceSheetOpen && (
+        <PhotoSourceSheet
+          title={t('buyCheck.scan')}
+          onSelect={scanSwatch}
+          onClose={() => setIsSourceSheetOpen(false)}
+        />
+      )}
+    </StackScreen>
+  );
 }

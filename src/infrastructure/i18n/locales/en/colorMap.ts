@@ -1,1 +1,30 @@
-export const colorMap = {};
+export const colorMap = {
+  title: 'Colour map',
+  hint: 'Each stripe is one of your markers. Tap a gap to fill it.',
+  noGaps: 'Your collection has no gaps. Tap a colour to see its markers.',
+  noMarkers: 'Add the markers you own to see which colours are missing.',
+  gap: 'gap',
+  gapHint: 'Any of these markers would fill this gap.',
+  toBuy: 'To buy from {{brand}}',
+  hues: {
+    red: 'Red',
+    orange: 'Orange',
+    yellow: 'Yellow',
+    lime: 'Lime',
+    green: 'Green',
+    teal: 'Teal',
+    cyan: 'Cyan',
+    sky: 'Sky',
+    blue: 'Blue',
+    violet: 'Violet',
+    purple: 'Purple',
+    pink: 'Pink',
+    grey: 'Grey',
+  },
+  lightness: {
+    pale: 'Pale',
+    light: 'Light',
+    mid: 'Mid',
+    dark: 'Dark',
+  },
+};

@@ -5,5 +5,57 @@ export const shopping: typeof english = {
     toggle: '{{code}} nella lista dei desideri',
     added: '{{code}} aggiunto alla lista dei desideri',
     removed: '{{code}} rimosso dalla lista dei desideri',
+    title: 'Lista dei desideri',
+    add: 'Aggiungi alla lista dei desideri',
+    remove: 'Rimuovi {{code}} dalla lista dei desideri',
+    tick: 'Ho comprato {{code}}',
+  },
+  title: 'Lista acquisti',
+  views: {
+    items: 'La mia lista',
+    buyNext: 'Consigli',
+    sets: 'Set',
+  },
+  tickHint: 'Spunta un pennarello quando l’hai comprato o ricaricato.',
+  empty: {
+    title: 'Ancora niente da comprare',
+    message:
+      'Tocca il cuore sui pennarelli che vorresti. Quelli in esaurimento o secchi compaiono qui da soli.',
+    action: 'Vedi i consigli',
+  },
+  refills: {
+    title: 'Ricariche',
+    tick: 'Ho ricaricato {{code}}',
+    refilled: '{{code}} è di nuovo pieno',
+  },
+  buyNext: {
+    hint: 'I pennarelli {{brand}} che aggiungono di più alla tua collezione, a partire dal migliore.',
+    loading: 'Confronto di {{brand}} con i tuoi pennarelli…',
+    nearest: {
+      noGoodMatch: 'Non hai niente di simile.',
+      rough: 'Il tuo {{code}} gli somiglia solo un po’.',
+      close: 'Il tuo {{code}} è simile, ma non uguale.',
+      nearIdentical: 'Solo una sfumatura diversa dal tuo {{code}}.',
+    },
+    improves_one: 'Questo ti avvicina anche a {{count}} altro colore.',
+    improves_other: 'Questo ti avvicina anche ad altri {{count}} colori.',
+    noMarkers: {
+      title: 'Aggiungi pennarelli per avere consigli',
+      message: 'Nibwise guarda cosa possiedi e trova i colori che aggiungerebbero di più.',
+    },
+    complete: {
+      title: 'Hai tutti i colori {{brand}}',
+      message: 'Scegli un’altra marca qui sopra per vedere cosa aggiungerebbe.',
+    },
+  },
+  sets: {
+    verdicts: {
+      new: 'Nuovi',
+      duplicate: 'Quasi doppioni',
+      owned: 'Già tuoi',
+    },
+    like: 'Come il tuo {{marker}}',
+    bought: 'Ho comprato questo set',
+    none: 'Il catalogo non contiene set {{brand}}. Puoi comunque controllare i pennarelli uno per uno.',
   },
 };

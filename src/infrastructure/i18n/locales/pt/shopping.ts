@@ -5,5 +5,57 @@ export const shopping: typeof english = {
     toggle: '{{code}} na lista de desejos',
     added: '{{code}} adicionado à lista de desejos',
     removed: '{{code}} removido da lista de desejos',
+    title: 'Lista de desejos',
+    add: 'Adicionar à lista de desejos',
+    remove: 'Remover {{code}} da lista de desejos',
+    tick: 'Comprei {{code}}',
+  },
+  title: 'Lista de compras',
+  views: {
+    items: 'Minha lista',
+    buyNext: 'Sugestões',
+    sets: 'Kits',
+  },
+  tickHint: 'Marque o que você já comprou ou recarregou.',
+  empty: {
+    title: 'Nada para comprar ainda',
+    message:
+      'Toque no coração dos marcadores que você quer. Os que estão acabando ou secos aparecem aqui sozinhos.',
+    action: 'Ver sugestões',
+  },
+  refills: {
+    title: 'Recargas',
+    tick: 'Recarreguei {{code}}',
+    refilled: '{{code}} está cheio de novo',
+  },
+  buyNext: {
+    hint: 'Os marcadores {{brand}} que mais acrescentam à sua coleção, começando pelo melhor.',
+    loading: 'Comparando {{brand}} com seus marcadores…',
+    nearest: {
+      noGoodMatch: 'Você não tem nada parecido.',
+      rough: 'Seu {{code}} é só aproximado.',
+      close: 'Seu {{code}} é próximo, mas não igual.',
+      nearIdentical: 'Pouco diferente do seu {{code}}.',
+    },
+    improves_one: 'Este também aproxima você de mais {{count}} cor.',
+    improves_other: 'Este também aproxima você de mais {{count}} cores.',
+    noMarkers: {
+      title: 'Adicione marcadores para ver sugestões',
+      message: 'O Nibwise olha o que você tem e encontra as cores que mais acrescentariam.',
+    },
+    complete: {
+      title: 'Você tem todas as cores {{brand}}',
+      message: 'Escolha outra marca acima para ver o que ela acrescentaria.',
+    },
+  },
+  sets: {
+    verdicts: {
+      new: 'Novos',
+      duplicate: 'Quase repetidos',
+      owned: 'Você já tem',
+    },
+    like: 'Como o seu {{marker}}',
+    bought: 'Comprei este kit',
+    none: 'O catálogo não tem kits {{brand}}. Você ainda pode conferir os marcadores um a um.',
   },
 };

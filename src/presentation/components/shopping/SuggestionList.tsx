@@ -1,0 +1,64 @@
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getInksByBrandId } from '../../../domain/catalog/brandInks';
+import type { Brand } from '../../../domain/entities/catalog';
+import { suggestPurchases } from '../../../domain/shopping/buyNext';
+import { preferOwnedSeries } from '../../../domain/shopping/ownedBrands';
+import { useCatalog, useCollection } from '../../hooks/useCollection';
+import { useSteppedResult } from '../../hooks/useSteppedResult';
+import { useOpenMarker } from '../../navigation/useAppNavigation';
+import { EmptyState } from '../common/EmptyState';
+import { LoadingState } from '../common/LoadingState';
+import { RowGroup } from '../common/RowGroup';
+import { Text } from '../common/Text';
+import { MarkerRow } from '../markers/MarkerRow';
+import { describeSuggestion } from './shoppingText';
+import { WishlistButton } from './WishlistButton';
+
+interface SuggestionListProps {
+  brand: Brand;
+}
+
+export function SuggestionList({ brand }: SuggestionListProps): ReactElement {
+  const { t } = useTranslation();
+  const openMarker = useOpenMarker();
+  const catalog = useCatalog();
+  const collection = useCollection();
+  const createSteps = useCallback(
+    () => suggestPurchases(getInksByBrandId(catalog).get(brand.id) ?? [], collection.usableMarkers),
+    [catalog, brand, collection],
+  );
+  const suggestions = useSteppedResult(createSteps);
+
+  if (!suggestions) {
+    return <LoadingState message={t('shopping.buyNext.loading', { brand: brand.name })} />;
+  }
+  if (suggestions.length === 0) {
+    return (
+      <EmptyState
+        title={t('shopping.buyNext.complete.title', { brand: brand.name })}
+        message={t('shopping.buyNext.complete.message')}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="caption">{t('shopping.buyNext.hint', { brand: brand.name })}</Text>
+      <RowGroup>
+        {suggestions.map(suggestion => {
+          const marker = preferOwnedSeries(catalog, collection, suggestion.marker);
+          return (
+            <MarkerRow
+              key={marker.id}
+              marker={marker}
+              note={describeSuggestion(t, suggestion)}
+              hasOwnedLabel
+              trailing={<WishlistButton marker={marker} />}
+              onPress={openMarker}
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}
