@@ -47,7 +47,7 @@ export function checkMarker(
 ): BuyCheck {
   const matches = findSimilarMarkers(marker, collection.inks, matchCount);
   if (getOwnedMarkerIds(collection).has(marker.id)) {
-    const otherMatches = matches.filter(match => match.marker.inkId !== marker.inkId);
+    const otherMatches = matches.filter(match => match.marker.id !== marker.id);
     return { verdict: 'owned', otherMatches };
   }
   return createBuyCheck(matches);

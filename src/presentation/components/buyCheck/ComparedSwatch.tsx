@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Marker } from '../../../domain/entities/marker';
 import { Box } from '../common/Box';
 import { Touchable } from '../common/Touchable';
-import { describeMarker, formatBrandAndSeries, joinDetails } from '../markers/markerText';
+import { describeMarker, joinDetails } from '../markers/markerText';
 import { Swatch } from '../markers/Swatch';
 import { SwatchText } from '../markers/SwatchText';
 
@@ -48,7 +48,7 @@ export function ComparedSwatch({
         ) : null}
         {marker && (
           <SwatchText backgroundHex={color.hex} variant="caption">
-            {formatBrandAndSeries(marker)}
+            {marker.brandName}
           </SwatchText>
         )}
       </Box>

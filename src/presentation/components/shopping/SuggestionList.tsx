@@ -43,7 +43,7 @@ export function SuggestionList({ brand }: SuggestionListProps): ReactElement {
   }
   return (
     <>
-      <Text variant="caption">{t('shopping.buyNext.hint', { brand: brand.name })}</Text>
+      <Text variant="caption">{t('shopping.buyNext.hint')}</Text>
       <RowGroup>
         {suggestions.map(suggestion => {
           const marker = preferOwnedSeries(catalog, collection, suggestion.marker);

@@ -15,10 +15,10 @@ export function formatFullName(marker: Marker): string {
 export function describeSuggestion(t: TFunction, suggestion: PurchaseSuggestion): string {
   const { nearestMatch, improvedInkCount } = suggestion;
   const nearestSentence = t(`shopping.buyNext.nearest.${getMatchQuality(nearestMatch.deltaE)}`, {
-    code: nearestMatch.marker.code,
+    marker: `${nearestMatch.marker.brandName} ${nearestMatch.marker.code}`,
   });
   return improvedInkCount > 0
-    ? `${nearestSentence} ${t('shopping.buyNext.improves', { count: improvedInkCount })}`
+    ? `${t('shopping.buyNext.improves', { count: improvedInkCount })} ${nearestSentence}`
     : nearestSentence;
 }
 

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { resolveMarker } from '../../../domain/catalog/resolveMarker';
 import { BUY_VERDICTS } from '../../../domain/shopping/buyCheck';
 import { getMarkerSet } from '../../../domain/shopping/setCheck';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Footer } from '../../components/common/Footer';
 import { GroupedList } from '../../components/common/GroupedList';
+import { Section } from '../../components/common/Section';
 import { StackScreen } from '../../components/common/StackScreen';
+import { formatBrandAndSeries } from '../../components/markers/markerText';
 import { CheckedMarkerRow } from '../../components/shopping/CheckedMarkerRow';
 import { SetSummary } from '../../components/shopping/SetSummary';
 import { useSetCheck } from '../../components/shopping/useSetCheck';
@@ -19,7 +22,9 @@ export function SetCheckScreen({ route }: ScreenProps<'SetCheck'>): ReactElement
   const { t } = useTranslation();
   const { addMarkerSource } = useCollectionActions();
   const { showUndo } = useSnackbar();
-  const set = getMarkerSet(useCatalog(), route.params.setId);
+  const catalog = useCatalog();
+  const set = getMarkerSet(catalog, route.params.setId);
+  const seriesTitle = formatBrandAndSeries(resolveMarker(catalog, set.markerIds[0]));
   const setCheck = useSetCheck(set);
   const unownedCount = set.markerIds.length - setCheck.owned.length;
 
@@ -32,7 +37,12 @@ export function SetCheckScreen({ route }: ScreenProps<'SetCheck'>): ReactElement
       <GroupedList
         header={
           <Card accessible padding="m" marginVertical="xs">
-            <SetSummary setCheck={setCheck} />
+            <Section
+              title={seriesTitle}
+              detail={t('markers.markerCount', { count: set.markerIds.length })}
+            >
+              <SetSummary setCheck={setCheck} />
+            </Section>
           </Card>
         }
         sections={BUY_VERDICTS.map(verdict => ({

@@ -29,16 +29,16 @@ export const shopping: typeof english = {
     refilled: '{{code}} ist wieder voll',
   },
   buyNext: {
-    hint: 'Diese Marker von {{brand}} ergänzen deine Sammlung am meisten, der beste zuerst.',
+    hint: 'Was deine Sammlung am meisten ergänzt, das Beste zuerst.',
     loading: '{{brand}} wird mit deinen Markern verglichen …',
     nearest: {
       noGoodMatch: 'Du hast nichts Ähnliches.',
-      rough: 'Dein {{code}} passt nur ungefähr.',
-      close: 'Dein {{code}} ist ähnlich, aber nicht gleich.',
-      nearIdentical: 'Nur eine Nuance neben deinem {{code}}.',
+      rough: 'Dein {{marker}} passt nur ungefähr.',
+      close: 'Dein {{marker}} ist ähnlich, aber nicht gleich.',
+      nearIdentical: 'Nur eine Nuance neben deinem {{marker}}.',
     },
-    improves_one: 'Mit diesem triffst du auch {{count}} weitere Farbe besser.',
-    improves_other: 'Mit diesem triffst du auch {{count}} weitere Farben besser.',
+    improves_one: 'Damit triffst du {{count}} weitere Farbe besser.',
+    improves_other: 'Damit triffst du {{count}} weitere Farben besser.',
     noMarkers: {
       title: 'Füge Marker hinzu, um Tipps zu bekommen',
       message:

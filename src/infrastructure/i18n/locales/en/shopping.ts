@@ -27,16 +27,16 @@ export const shopping = {
     refilled: '{{code}} is full again',
   },
   buyNext: {
-    hint: 'The {{brand}} markers that add the most to your collection, best first.',
+    hint: 'What adds the most to your collection, best first.',
     loading: 'Comparing {{brand}} with your markers…',
     nearest: {
       noGoodMatch: 'You have nothing like it.',
-      rough: 'Your {{code}} is only a rough match.',
-      close: 'Your {{code}} is close, but not the same.',
-      nearIdentical: 'Only a small step from your {{code}}.',
+      rough: 'Your {{marker}} is only a rough match.',
+      close: 'Your {{marker}} is close, but not the same.',
+      nearIdentical: 'Only a small step from your {{marker}}.',
     },
-    improves_one: 'This one also gets you closer to {{count}} other colour.',
-    improves_other: 'This one also gets you closer to {{count}} other colours.',
+    improves_one: 'Gets you closer to {{count}} more colour.',
+    improves_other: 'Gets you closer to {{count}} more colours.',
     noMarkers: {
       title: 'Add markers to get suggestions',
       message: 'Nibwise looks at what you own and finds the colours that would add the most.',

@@ -29,16 +29,16 @@ export const shopping: typeof english = {
     refilled: '{{code}} vuelve a estar lleno',
   },
   buyNext: {
-    hint: 'Los rotuladores {{brand}} que más aportan a tu colección, de más a menos.',
+    hint: 'Lo que más aporta a tu colección, de más a menos.',
     loading: 'Comparando {{brand}} con tus rotuladores…',
     nearest: {
       noGoodMatch: 'No tienes nada parecido.',
-      rough: 'Tu {{code}} solo se le aproxima.',
-      close: 'Tu {{code}} se parece, pero no es igual.',
-      nearIdentical: 'Apenas se diferencia de tu {{code}}.',
+      rough: 'Tu {{marker}} solo se le aproxima.',
+      close: 'Tu {{marker}} se parece, pero no es igual.',
+      nearIdentical: 'Apenas se diferencia de tu {{marker}}.',
     },
-    improves_one: 'Este también te acerca a {{count}} color más.',
-    improves_other: 'Este también te acerca a {{count}} colores más.',
+    improves_one: 'Te acerca a {{count}} color más.',
+    improves_other: 'Te acerca a {{count}} colores más.',
     noMarkers: {
       title: 'Añade rotuladores para ver sugerencias',
       message: 'Nibwise mira lo que tienes y busca los colores que más aportarían.',

@@ -29,16 +29,16 @@ export const shopping: typeof english = {
     refilled: '{{code}} est de nouveau plein',
   },
   buyNext: {
-    hint: 'Les marqueurs {{brand}} qui apportent le plus à votre collection, le meilleur en premier.',
+    hint: 'Ce qui apporte le plus à votre collection, le meilleur en premier.',
     loading: 'Comparaison de {{brand}} avec vos marqueurs…',
     nearest: {
       noGoodMatch: 'Vous n’avez rien de semblable.',
-      rough: 'Votre {{code}} ne fait que s’en approcher.',
-      close: 'Votre {{code}} est proche, sans être identique.',
-      nearIdentical: 'À une nuance près de votre {{code}}.',
+      rough: 'Votre {{marker}} ne fait que s’en approcher.',
+      close: 'Votre {{marker}} est proche, sans être identique.',
+      nearIdentical: 'À une nuance près de votre {{marker}}.',
     },
-    improves_one: 'Celui-ci vous rapproche aussi de {{count}} autre couleur.',
-    improves_other: 'Celui-ci vous rapproche aussi de {{count}} autres couleurs.',
+    improves_one: 'Vous rapproche de {{count}} autre couleur.',
+    improves_other: 'Vous rapproche de {{count}} autres couleurs.',
     noMarkers: {
       title: 'Ajoutez des marqueurs pour obtenir des suggestions',
       message:

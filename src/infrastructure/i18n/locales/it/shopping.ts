@@ -29,16 +29,16 @@ export const shopping: typeof english = {
     refilled: '{{code}} è di nuovo pieno',
   },
   buyNext: {
-    hint: 'I pennarelli {{brand}} che aggiungono di più alla tua collezione, a partire dal migliore.',
+    hint: 'Ciò che aggiunge di più alla tua collezione, a partire dal migliore.',
     loading: 'Confronto di {{brand}} con i tuoi pennarelli…',
     nearest: {
       noGoodMatch: 'Non hai niente di simile.',
-      rough: 'Il tuo {{code}} gli somiglia solo un po’.',
-      close: 'Il tuo {{code}} è simile, ma non uguale.',
-      nearIdentical: 'Solo una sfumatura diversa dal tuo {{code}}.',
+      rough: 'Il tuo {{marker}} gli somiglia solo un po’.',
+      close: 'Il tuo {{marker}} è simile, ma non uguale.',
+      nearIdentical: 'Solo una sfumatura diversa dal tuo {{marker}}.',
     },
-    improves_one: 'Questo ti avvicina anche a {{count}} altro colore.',
-    improves_other: 'Questo ti avvicina anche ad altri {{count}} colori.',
+    improves_one: 'Ti avvicina a {{count}} altro colore.',
+    improves_other: 'Ti avvicina ad altri {{count}} colori.',
     noMarkers: {
       title: 'Aggiungi pennarelli per avere consigli',
       message: 'Nibwise guarda cosa possiedi e trova i colori che aggiungerebbero di più.',

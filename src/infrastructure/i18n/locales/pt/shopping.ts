@@ -29,16 +29,16 @@ export const shopping: typeof english = {
     refilled: '{{code}} está cheio de novo',
   },
   buyNext: {
-    hint: 'Os marcadores {{brand}} que mais acrescentam à sua coleção, começando pelo melhor.',
+    hint: 'O que mais acrescenta à sua coleção, começando pelo melhor.',
     loading: 'Comparando {{brand}} com seus marcadores…',
     nearest: {
       noGoodMatch: 'Você não tem nada parecido.',
-      rough: 'Seu {{code}} é só aproximado.',
-      close: 'Seu {{code}} é próximo, mas não igual.',
-      nearIdentical: 'Pouco diferente do seu {{code}}.',
+      rough: 'Seu {{marker}} é só aproximado.',
+      close: 'Seu {{marker}} é próximo, mas não igual.',
+      nearIdentical: 'Pouco diferente do seu {{marker}}.',
     },
-    improves_one: 'Este também aproxima você de mais {{count}} cor.',
-    improves_other: 'Este também aproxima você de mais {{count}} cores.',
+    improves_one: 'Aproxima você de mais {{count}} cor.',
+    improves_other: 'Aproxima você de mais {{count}} cores.',
     noMarkers: {
       title: 'Adicione marcadores para ver sugestões',
       message: 'O Nibwise olha o que você tem e encontra as cores que mais acrescentariam.',
