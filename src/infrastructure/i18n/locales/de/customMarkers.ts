@@ -9,7 +9,7 @@ export const customMarkers: typeof english = {
   code: 'Code',
   codeHint: 'Wie auf der Kappe aufgedruckt',
   name: 'Name',
-  nameHint: 'Freiwillig',
+  nameHint: 'Optional',
   hex: 'Farbe (Hex)',
   hexHint: 'Eintippen oder aus einem Foto deiner Farbprobe wählen',
   saveAndNext: 'Speichern + neu',
