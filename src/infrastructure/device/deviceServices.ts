@@ -1,7 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import type { Services } from '../../domain/ports/services';
-import { widget } from '../widget/widget';
+import type { Clock, DeviceLocale } from '../../domain/ports/system';
+import { createWidget } from '../widget/androidWidget';
 import { cameraPermission } from './cameraPermission';
 import { clipboard } from './clipboard';
 import { documentPicker } from './documentPicker';
@@ -16,11 +17,16 @@ import { printer } from './printer';
 import { share } from './share';
 import { zipArchive } from './zipArchive';
 
+const clock: Clock = { getCurrentDate: () => new Date() };
+const deviceLocale: DeviceLocale = {
+  getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+};
+
 export const deviceServices: Services = {
   cameraPermission,
   clipboard,
-  clock: { getCurrentDate: () => new Date() },
-  deviceLocale: { getLanguageTags: () => getLocales().map(locale => locale.languageTag) },
+  clock,
+  deviceLocale,
   documentPicker,
   fileSystem,
   haptics,
@@ -32,6 +38,6 @@ export const deviceServices: Services = {
   share,
   splashScreen: { hideSplashScreen: hide },
   storage: keyValueStorage,
-  widget,
+  widget: createWidget({ clock, deviceLocale, storage: keyValueStorage }),
   zipArchive,
 };
