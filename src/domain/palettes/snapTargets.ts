@@ -1,3 +1,4 @@
+import { calculateDeltaE } from '../color/deltaE';
 import type { Lab } from '../color/lab';
 import { calculateHueDistance, convertLabToLch } from '../color/lch';
 import type { Marker, MarkerMatch } from '../entities/marker';
@@ -26,6 +27,18 @@ export function hasSimilarHue(marker: Marker, hue: number): boolean {
   return !marker.isGrey && calculateHueDistance(marker.lch.h, hue) <= MAX_HUE_DISTANCE;
 }
 
+/** Returns the hue rule for `targetLab`. Every marker satisfies that of a neutral target. */
+function createHuePredicate(targetLab: Lab): MarkerPredicate {
+  const { l, c, h } = convertLabToLch(targetLab);
+  return c >= getMinChromaticChroma(l) ? marker => hasSimilarHue(marker, h) : () => true;
+}
+
+/** Returns the cost that snapTargets minimizes, for one target and one marker. */
+export function calculateSnapCost(targetLab: Lab, marker: Marker): number {
+  const hueCost = createHuePredicate(targetLab)(marker) ? 0 : WRONG_HUE_COST;
+  return calculateDeltaE(targetLab, marker.lab) + hueCost;
+}
+
 /** Returns the `count` cheapest candidates for `targetLab`, sorted by ascending cost. */
 function listCandidates(
   colorIndex: ColorIndex,
@@ -33,23 +46,22 @@ function listCandidates(
   count: number,
   isAllowed: MarkerPredicate,
 ): Candidate[] {
-  const { l, c, h } = convertLabToLch(targetLab);
-  const isChromatic = c >= getMinChromaticChroma(l);
-
-  function findMatches(resultCount: number, isPreferred: boolean): MarkerMatch[] {
-    return findNearestMarkers(
-      colorIndex,
-      targetLab,
-      resultCount,
-      marker => (!isChromatic || hasSimilarHue(marker, h)) === isPreferred && isAllowed(marker),
-    );
-  }
-
-  const preferredMatches = findMatches(count, true);
-  const otherMatches = findMatches(count - preferredMatches.length, false);
+  const hasTargetHue = createHuePredicate(targetLab);
+  const sameHueMatches = findNearestMarkers(
+    colorIndex,
+    targetLab,
+    count,
+    marker => hasTargetHue(marker) && isAllowed(marker),
+  );
+  const wrongHueMatches = findNearestMarkers(
+    colorIndex,
+    targetLab,
+    count - sameHueMatches.length,
+    marker => !hasTargetHue(marker) && isAllowed(marker),
+  );
   return [
-    ...preferredMatches.map(match => ({ match, cost: match.deltaE })),
-    ...otherMatches.map(match => ({ match, cost: match.deltaE + WRONG_HUE_COST })),
+    ...sameHueMatches.map(match => ({ match, cost: match.deltaE })),
+    ...wrongHueMatches.map(match => ({ match, cost: match.deltaE + WRONG_HUE_COST })),
   ];
 }
 
