@@ -1,13 +1,11 @@
-import type { PaletteSource } from '../../../domain/entities/palette';
+import type { PaletteInput } from '../../../domain/palettes/createPalette';
 
-/** What the palette editor opens. */
-export type PaletteStart =
-  | { kind: 'saved'; paletteId: string }
-  | { kind: 'scene'; sceneId: string }
-  | { kind: 'markers'; markerIds: string[]; source: PaletteSource; name?: string };
+/** What the palette editor opens. 'saved' also opens the draft with that id. */
+export type PaletteStart = { kind: 'saved'; paletteId: string } | PaletteInput;
 
 export type PaletteRoutes = {
-  PaletteEditor: { start?: PaletteStart } | undefined;
+  PaletteEditor: { start: PaletteStart };
+  PaletteImport: undefined;
   SchemePicker: { baseMarkerId?: string } | undefined;
   Easel: { markerIds: string[] };
 };

@@ -1,6 +1,95 @@
-// SCAFFOLD
-import type { ReactElement } from 'react';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Palette } from '../../../domain/entities/palette';
+import { DetailPlaceholder } from '../../components/common/DetailPlaceholder';
+import { IconButton } from '../../components/common/IconButton';
+import { LoadingState } from '../../components/common/LoadingState';
+import { PrivacyNote } from '../../components/common/PrivacyNote';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { SplitView } from '../../components/common/SplitView';
+import { TabScreen } from '../../components/common/TabScreen';
+import { PaletteEditor } from '../../components/palettes/PaletteEditor';
+import { getPaletteName } from '../../components/palettes/paletteLabels';
+import { PaletteList } from '../../components/palettes/PaletteList';
+import { PaletteSourceButtons } from '../../components/palettes/PaletteSourceButtons';
+import { useEditedPalette } from '../../components/palettes/usePaletteEditor';
+import { usePhotoPalette } from '../../components/palettes/usePhotoPalette';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSession } from '../../store/contexts';
 
-export function PalettesScreen(): ReactElement | null {
-  return null;
+export function PalettesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
+  const { stores, getCatalog } = useSession();
+  const requestConfirmation = useConfirmation();
+  const { isBusy, startPhotoPalette } = usePhotoPalette();
+  const [selectedPaletteId, setSelectedPaletteId] = useState<string>();
+  const detailPalette = useEditedPalette(isTablet ? selectedPaletteId : undefined);
+
+  function confirmDiscardDraft(palette: Palette): Promise<boolean> {
+    return requestConfirmation({
+      icon: FilePenLine,
+      title: t('palettes.draft.title'),
+      message: t('palettes.draft.message', { name: getPaletteName(t, palette, getCatalog()) }),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('palettes.draft.continue'),
+      isDestructive: true,
+    });
+  }
+
+  async function openPalette(palette: Palette): Promise<void> {
+    const paletteId = palette.id;
+    const isReopeningDraft =
+      stores.paletteDrafts.getState().has(paletteId) && paletteId !== detailPalette?.id;
+    if (isReopeningDraft && (await confirmDiscardDraft(palette))) {
+      stores.paletteDrafts.deleteRecord(paletteId);
+      if (!stores.palettes.getState().has(paletteId)) {
+        return;
+      }
+    }
+    setSelectedPaletteId(paletteId);
+    if (!isTablet) {
+      navigation.navigate('PaletteEditor', { start: { kind: 'saved', paletteId } });
+    }
+  }
+
+  const importButton = (
+    <IconButton
+      icon={ClipboardPaste}
+      label={t('palettes.import.title')}
+      onPress={() => navigation.navigate('PaletteImport')}
+    />
+  );
+  const detail = detailPalette ? (
+    <PaletteEditor key={detailPalette.id} palette={detailPalette} />
+  ) : (
+    <DetailPlaceholder
+      title={t('palettes.list.noSelection.title')}
+      message={t('palettes.list.noSelection.message')}
+    />
+  );
+
+  return (
+    <SplitView detail={detail}>
+      <TabScreen title={t('app.tabs.palettes')} actions={importButton}>
+        {isBusy ? (
+          <ScrollContent>
+            <LoadingState message={t('photos.reading')} />
+            <PrivacyNote message={t('photos.notSaved')} />
+          </ScrollContent>
+        ) : (
+          <PaletteList
+            header={<PaletteSourceButtons onPickPhoto={startPhotoPalette} />}
+            selectedPaletteId={detailPalette?.id}
+            onSelect={openPalette}
+          />
+        )}
+      </TabScreen>
+    </SplitView>
+  );
 }

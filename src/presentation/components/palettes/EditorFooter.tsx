@@ -1,0 +1,61 @@
+import Check from 'lucide-react-native/icons/check';
+import Maximize from 'lucide-react-native/icons/maximize';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listMarkerIds } from '../../../domain/palettes/paletteColors';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Button } from '../common/Button';
+import { Footer } from '../common/Footer';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import type { PaletteEditorState } from './usePaletteEditor';
+
+interface EditorFooterProps {
+  editor: PaletteEditorState;
+  onSave: () => void;
+}
+
+export function EditorFooter({ editor, onSave }: EditorFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Footer>
+      <Touchable
+        aria-label={t('common.easel')}
+        onPress={() =>
+          navigation.navigate('Easel', { markerIds: listMarkerIds(editor.palette.colors) })
+        }
+        width={52}
+        minHeight={52}
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="button"
+        borderWidth={1}
+        borderColor="outline"
+      >
+        <Icon icon={Maximize} size={20} />
+      </Touchable>
+      <Button
+        flex={1}
+        variant="secondary"
+        icon={RefreshCw}
+        label={t('palettes.editor.regenerate')}
+        isDisabled={editor.regenerationBlocker !== undefined}
+        onPress={editor.regenerateColors}
+      />
+      {editor.hasUnsavedChanges ? (
+        <Button flex={6} label={t('common.save')} onPress={onSave} />
+      ) : (
+        <Button
+          flex={6}
+          variant="secondary"
+          icon={Check}
+          label={t('palettes.editor.saved')}
+          isDisabled
+          onPress={onSave}
+        />
+      )}
+    </Footer>
+  );
+}
