@@ -1,12 +1,18 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IDEAS } from '../../../data/content/ideaLibrary';
+import type { Idea } from '../../../domain/entities/idea';
+import { getDailyIdea } from '../../../domain/ideas/dailyIdea';
 import { Box } from '../../components/common/Box';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { SplitView } from '../../components/common/SplitView';
 import { TabScreen } from '../../components/common/TabScreen';
 import { DiaryEntryDetail } from '../../components/diary/DiaryEntryDetail';
 import { DiaryList } from '../../components/diary/DiaryList';
+import { IdeaBrowser } from '../../components/ideas/IdeaBrowser';
+import { IdeaDetail } from '../../components/ideas/IdeaDetail';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useLocalDate } from '../../hooks/useLocalDate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const VIEWS = ['ideas', 'diary'] as const;
@@ -17,6 +23,16 @@ export function IdeasScreen(): ReactElement {
   const isTablet = useIsTablet();
   const [view, setView] = useState<(typeof VIEWS)[number]>('ideas');
   const [selectedEntryId, setSelectedEntryId] = useState<string>();
+  const [selectedIdea, setSelectedIdea] = useState<Idea>();
+  const localDate = useLocalDate();
+  const detailIdea = selectedIdea ?? getDailyIdea(IDEAS, localDate);
+
+  function selectIdea(idea: Idea): void {
+    setSelectedIdea(idea);
+    if (!isTablet) {
+      navigation.navigate('IdeaDetail', { ideaId: idea.id });
+    }
+  }
 
   const selectEntry = useCallback(
     (entryId: string) => {
@@ -28,8 +44,15 @@ export function IdeasScreen(): ReactElement {
     [isTablet, navigation],
   );
 
+  const detail =
+    view === 'ideas' ? (
+      <IdeaDetail key={detailIdea.id} idea={detailIdea} />
+    ) : (
+      <DiaryEntryDetail entryId={selectedEntryId} />
+    );
+
   return (
-    <SplitView detail={view === 'diary' && <DiaryEntryDetail entryId={selectedEntryId} />}>
+    <SplitView detail={detail}>
       <TabScreen title={t('app.tabs.ideas')}>
         <Box paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
           <SegmentedControl
@@ -40,7 +63,9 @@ export function IdeasScreen(): ReactElement {
             onSelect={setView}
           />
         </Box>
-        {view === 'diary' && (
+        {view === 'ideas' ? (
+          <IdeaBrowser selectedIdea={isTablet ? detailIdea : undefined} onSelect={selectIdea} />
+        ) : (
           <DiaryList
             selectedEntryId={isTablet ? selectedEntryId : undefined}
             onSelect={selectEntry}
