@@ -12,7 +12,10 @@ export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
 /** Starts the whole app on whatever `services` hold, like a launch from the home screen. */
-export async function launchApp(services, { initialRoute, params, windowSize = PHONE_SIZE } = {}) {
+export async function launchApp(
+  services,
+  { initialRoute, params, linking, windowSize = PHONE_SIZE } = {},
+) {
   jest.useFakeTimers();
   const dimensions = { ...windowSize, scale: 2, fontScale: 1 };
   Dimensions.set({ window: dimensions, screen: dimensions });
@@ -26,6 +29,7 @@ export async function launchApp(services, { initialRoute, params, windowSize = P
     <SafeAreaProvider initialMetrics={metrics}>
       <App
         services={services}
+        linking={linking}
         initialNavigationState={initialRoute && createNavigationState(initialRoute, params)}
       />
     </SafeAreaProvider>,

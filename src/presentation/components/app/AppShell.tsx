@@ -3,6 +3,9 @@ import { DefaultTheme, type InitialState, NavigationContainer } from '@react-nav
 import { type ReactElement, useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useSettings } from '../../hooks/useSettings';
+import { useWidgetSync } from '../../hooks/useWidgetSync';
+import type { AppLinking } from '../../navigation/linking';
 import { RootStack } from '../../navigation/RootStack';
 import { useOverlayStores, useServices } from '../../store/contexts';
 import { useAppTheme, useThemeName } from '../../theme/theme';
@@ -13,11 +16,14 @@ import { WriteFailureBanner } from './WriteFailureBanner';
 
 export interface AppShellProps {
   initialNavigationState?: InitialState;
+  /** Enables deep links. */
+  linking?: AppLinking;
 }
 
 /** The screens and the layers above them. The whole shell shrinks to stay clear of the keyboard. */
-export function AppShell({ initialNavigationState }: AppShellProps): ReactElement {
+export function AppShell({ initialNavigationState, linking }: AppShellProps): ReactElement {
   const { splashScreen } = useServices();
+  const { onboardingDone } = useSettings();
   const { colors } = useAppTheme();
   const isDark = useThemeName() === 'dark';
   const isModalOpen = useStore(useOverlayStores().modalStore, ({ openCount }) => openCount > 0);
@@ -29,11 +35,18 @@ export function AppShell({ initialNavigationState }: AppShellProps): ReactElemen
     }),
     [isDark, colors],
   );
+  // A linked screen needs the tabs beneath it, so links are ignored during onboarding.
+  const filteredLinking = useMemo(
+    () => linking && { ...linking, filter: () => onboardingDone },
+    [linking, onboardingDone],
+  );
+  useWidgetSync();
 
   return (
     <NavigationContainer
       theme={navigationTheme}
       initialState={initialNavigationState}
+      linking={filteredLinking}
       onReady={splashScreen.hideSplashScreen}
     >
       <PortalProvider shouldAddRootHost={false}>
