@@ -152,8 +152,9 @@ export function hasContent(text: string): boolean {
 
 /** Reads a quantity, a yes or a no. Returns undefined for any other text. */
 export function parseIsOwned(text: string): boolean | undefined {
-  if (/^\d[\d.,]*$/.test(text)) {
-    return /[1-9]/.test(text);
+  const quantity = normalizeText(text);
+  if (/^\d[\d.,]*$/.test(quantity)) {
+    return /[1-9]/.test(quantity);
   }
   const answer = ANSWERS_BY_TERM.get(normalizeTerm(text));
   return answer && answer.meaning === 'yes';

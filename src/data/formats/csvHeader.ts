@@ -35,8 +35,8 @@ function scoreHeader({ cellIndexes }: CsvHeader, line: string): number {
   if (cellIndexes.size > 1) {
     return cellIndexes.has('code') ? 3 : 1;
   }
-  // In a line with digits, such as `B24,no`, a single column name is more likely a value.
-  return cellIndexes.has('code') && !/\d/.test(line) ? 2 : 0;
+  // Beside digits or a label, as in `B24,no`, a single column name is more likely a value.
+  return cellIndexes.has('code') && !/\d|: ./.test(line) ? 2 : 0;
 }
 
 /** Returns the most certain header among the leading `lines`, and the first one of equals. */
