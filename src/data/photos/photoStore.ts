@@ -3,6 +3,7 @@ import type { FileSystem } from '../../domain/ports/fileSystem';
 import type { LoadedImage } from '../../domain/ports/imageEncoder';
 import type { Services } from '../../domain/ports/services';
 import { deletePathIfPresent, getParentDirectory } from '../files/paths';
+import { createTaskQueue } from '../files/taskQueue';
 import { limitImageSize } from './imageSize';
 import type { PhotoPipeline } from './photoPipeline';
 
@@ -12,8 +13,11 @@ const THUMBNAIL_SIZE = 320;
 /** The stored photos of one generation. Records refer to them by file name. */
 export interface PhotoStore {
   getPhotoUri(photoName: string): string;
-  /** Creates the cached thumbnail on first use. Resolves to undefined when the photo is unreadable. */
-  loadThumbnailUri(photoName: string): Promise<string | undefined>;
+  /**
+   * Creates the cached thumbnail on first use, unless `isStillNeeded` returns false when its turn
+   * comes. Resolves to undefined when the photo is unreadable.
+   */
+  loadThumbnailUri(photoName: string, isStillNeeded: () => boolean): Promise<string | undefined>;
   /** Stores `image` as a JPEG without metadata, and resolves to its photoName. */
   savePhoto(image: LoadedImage): Promise<string>;
   listPhotoNames(): Promise<string[]>;
@@ -35,6 +39,8 @@ export function createPhotoStore(
 ): PhotoStore {
   const photoDirectory = getPhotoDirectory(fileSystem, generationId);
   const thumbnailDirectory = getThumbnailDirectory(fileSystem, generationId);
+  // Thumbnails enter the pipeline one at a time, so that a pick never waits behind a whole list.
+  const enqueueThumbnail = createTaskQueue();
 
   function getPhotoUri(photoName: string): string {
     return fileSystem.getFileUri(`${photoDirectory}/${photoName}`);
@@ -46,18 +52,28 @@ export function createPhotoStore(
     await fileSystem.moveFile(path, targetPath);
   }
 
+  async function findThumbnailUri(photoName: string): Promise<string | undefined> {
+    const path = `${thumbnailDirectory}/${photoName}`;
+    return (await fileSystem.hasPath(path)) ? fileSystem.getFileUri(path) : undefined;
+  }
+
+  /** Resolves to the URI of the full photo when the thumbnail cannot be written. */
+  async function createThumbnail(photoName: string): Promise<string | undefined> {
+    const { status } = await photoPipeline.openPhoto(getPhotoUri(photoName), image =>
+      writeJpeg(image, THUMBNAIL_SIZE, `${thumbnailDirectory}/${photoName}`),
+    );
+    return status === 'unreadable'
+      ? undefined
+      : ((await findThumbnailUri(photoName)) ?? getPhotoUri(photoName));
+  }
+
   return {
     getPhotoUri,
-    async loadThumbnailUri(photoName) {
-      const thumbnailPath = `${thumbnailDirectory}/${photoName}`;
-      if (!(await fileSystem.hasPath(thumbnailPath))) {
-        await photoPipeline.openPhoto(getPhotoUri(photoName), image =>
-          writeJpeg(image, THUMBNAIL_SIZE, thumbnailPath),
-        );
-      }
-      return (await fileSystem.hasPath(thumbnailPath))
-        ? fileSystem.getFileUri(thumbnailPath)
-        : undefined;
+    async loadThumbnailUri(photoName, isStillNeeded) {
+      return (
+        (await findThumbnailUri(photoName)) ??
+        enqueueThumbnail(async () => (isStillNeeded() ? createThumbnail(photoName) : undefined))
+      );
     },
     async savePhoto(image) {
       const photoName = `${idGenerator.generateId()}.jpg`;

@@ -117,6 +117,8 @@ function deleteOwnedWishlistItems({ stores, getCatalog, getCollection }: Session
 export async function openSession(services: Services): Promise<Session> {
   const session = createSession(services, await openRepository(services));
   deleteOwnedWishlistItems(session);
+  // On a fresh install this stores the generationId, before any photo is saved under it.
+  await session.flushWrites();
   await deleteStaleFiles(services, session.repository, session.photoStore);
   return session;
 }

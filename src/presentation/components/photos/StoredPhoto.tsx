@@ -35,7 +35,7 @@ export function StoredPhoto({
   useEffect(() => {
     let isCurrent = true;
     const pendingUri = isThumbnail
-      ? photoStore.loadThumbnailUri(photoName)
+      ? photoStore.loadThumbnailUri(photoName, () => isCurrent)
       : Promise.resolve(photoStore.getPhotoUri(photoName));
     pendingUri.then(uri => isCurrent && setLoadedPhoto({ photoName, uri }));
     return () => {
