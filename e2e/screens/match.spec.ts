@@ -25,3 +25,13 @@ test('photo failures', async ({ app, t }) => {
   await app.tapPhoto(0.4, 0.7);
   await app.captureScreen('match-no-markers');
 });
+
+test('photo plan', async ({ app, page, t }) => {
+  await app.openRoute('Match');
+  await app.pressControl(t('match.tryExample'));
+  await app.pressControl(t('photoPlan.open'));
+  await app.getControl('button', t('photoPlan.save')).waitFor();
+  await app.captureScreen('match-plan');
+  await page.getByRole('button', { name: /%/ }).first().click();
+  await app.captureScreen('match-plan-highlight');
+});

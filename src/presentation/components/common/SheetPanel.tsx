@@ -1,10 +1,13 @@
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../theme/theme';
 import { Box } from './Box';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export interface SheetPanelProps {
@@ -26,6 +29,9 @@ export function SheetPanel({
   isFullHeight,
   children,
 }: SheetPanelProps): ReactElement {
+  const { t } = useTranslation();
+  // The close button of a full-height sheet brings its own padding.
+  const headerSpacing = isFullHeight ? 'xxs' : 'm';
   const insets = useSafeAreaInsets();
   const { spacing } = useAppTheme();
   const offsetY = useSharedValue(ENTRY_OFFSET);
@@ -64,7 +70,13 @@ export function SheetPanel({
         style={{ paddingBottom: insets.bottom }}
       >
         <GestureDetector gesture={dragGesture}>
-          <Box collapsable={false} paddingHorizontal="l" paddingVertical="m" gap="m">
+          <Box
+            collapsable={false}
+            paddingHorizontal="l"
+            paddingTop="m"
+            paddingBottom={headerSpacing}
+            gap={headerSpacing}
+          >
             <Box
               alignSelf="center"
               width={40}
@@ -72,9 +84,14 @@ export function SheetPanel({
               borderRadius="round"
               backgroundColor="outline"
             />
-            <Text role="heading" variant="sheetTitle" numberOfLines={2}>
-              {title}
-            </Text>
+            <Box flexDirection="row" alignItems="center">
+              <Text role="heading" variant="sheetTitle" numberOfLines={2} flex={1}>
+                {title}
+              </Text>
+              {isFullHeight && (
+                <IconButton icon={X} label={t('common.closeSheet', { title })} onPress={onClose} />
+              )}
+            </Box>
           </Box>
         </GestureDetector>
         {children}

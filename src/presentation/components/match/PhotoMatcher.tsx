@@ -1,15 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import Pin from 'lucide-react-native/icons/pin';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DecodedPhoto } from '../../../data/photos/decodePhoto';
 import type { ImagePoint } from '../../../domain/color/pixelImage';
 import { toggleItem } from '../../../domain/common/toggleItem';
 import { MAX_PALETTE_COLOR_COUNT } from '../../../domain/entities/limits';
+import { useCollection } from '../../hooks/useCollection';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { PrivacyNote } from '../common/PrivacyNote';
 import { ScrollContent } from '../common/ScrollContent';
+import { PhotoPlanSheet } from '../photoPlan/PhotoPlanSheet';
 import { ColorSampler } from '../photos/ColorSampler';
 import { OverlayButton } from '../photos/OverlayButton';
 import { PhotoLayout } from '../photos/PhotoLayout';
@@ -26,7 +30,9 @@ export function PhotoMatcher({ photo }: PhotoMatcherProps): ReactElement {
   const { showMessage } = useSnackbar();
   const sampling = useColorSampling(photo.pixels);
   const [keptPoints, setKeptPoints] = useState<ImagePoint[]>([]);
-  const { sample } = sampling;
+  const [isPlanOpen, setIsPlanOpen] = useState(false);
+  const hasUsableMarkers = useCollection().usableMarkers.length > 0;
+  const { sample, lighting } = sampling;
   const isSampleKept = sample !== undefined && keptPoints.includes(sample.point);
 
   function toggleKeptPoint(point: ImagePoint): void {
@@ -64,8 +70,23 @@ export function PhotoMatcher({ photo }: PhotoMatcherProps): ReactElement {
         {keptPoints.length > 0 && (
           <KeptPicks samples={keptPoints.map(sampling.readSample)} onRemove={toggleKeptPoint} />
         )}
+        {hasUsableMarkers && (
+          <Button
+            variant="secondary"
+            icon={WandSparkles}
+            label={t('photoPlan.open')}
+            onPress={() => setIsPlanOpen(true)}
+          />
+        )}
         <PrivacyNote message={t('photos.notSaved')} />
       </ScrollContent>
+      {isPlanOpen && (
+        <PhotoPlanSheet
+          photo={photo}
+          paperRgb={lighting.status === 'corrected' ? lighting.paperRgb : undefined}
+          onClose={() => setIsPlanOpen(false)}
+        />
+      )}
     </PhotoLayout>
   );
 }

@@ -9,16 +9,22 @@ interface PhotoLayoutProps {
   /** Fills the photo area, which does not scroll. */
   photo: ReactNode;
   imageSize: Size;
+  /** The photo's largest share of the height in portrait, 0–1. */
+  maxHeightShare?: number;
   /** Usually a ScrollContent. */
   children: ReactNode;
 }
 
-/** The photo's share of the height in portrait. */
+/** The photo's smallest share of the height in portrait. */
 const MIN_HEIGHT_SHARE = 0.35;
-const MAX_HEIGHT_SHARE = 0.55;
 
 /** A photo above its results in portrait, and beside them in landscape. */
-export function PhotoLayout({ photo, imageSize, children }: PhotoLayoutProps): ReactElement {
+export function PhotoLayout({
+  photo,
+  imageSize,
+  maxHeightShare = 0.55,
+  children,
+}: PhotoLayoutProps): ReactElement {
   const { spacing } = useAppTheme();
   const isLandscape = useIsLandscape();
   const [size, handleLayout] = useLayoutSize();
@@ -27,7 +33,7 @@ export function PhotoLayout({ photo, imageSize, children }: PhotoLayoutProps): R
     clamp(
       ((size.width - 2 * spacing.l) * imageSize.height) / imageSize.width,
       size.height * MIN_HEIGHT_SHARE,
-      size.height * MAX_HEIGHT_SHARE,
+      size.height * maxHeightShare,
     );
 
   return (

@@ -30,4 +30,5 @@ export const common: typeof english = {
     confirm: 'Verwerfen',
     cancel: 'Weiter bearbeiten',
   },
+  closeSheet: 'Schließen: {{title}}',
 };

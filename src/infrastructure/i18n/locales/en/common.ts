@@ -28,4 +28,5 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  closeSheet: 'Close: {{title}}',
 };

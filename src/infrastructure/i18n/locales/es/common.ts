@@ -30,4 +30,5 @@ export const common: typeof english = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  closeSheet: 'Cerrar: {{title}}',
 };

@@ -30,4 +30,5 @@ export const common: typeof english = {
     confirm: 'Abandonner',
     cancel: 'Continuer',
   },
+  closeSheet: 'Fermer : {{title}}',
 };

@@ -1,3 +1,17 @@
 import type { photoPlan as english } from '../en/photoPlan';
 
-export const photoPlan: typeof english = {};
+export const photoPlan: typeof english = {
+  open: 'La voir avec mes marqueurs',
+  title: 'Plan de la photo',
+  views: {
+    photo: 'Photo',
+    markers: 'Avec mes marqueurs',
+  },
+  markerLimit: 'Jusqu’à {{limit}} marqueurs',
+  hint: 'Touchez-en un pour le situer',
+  fewer: 'Moins de marqueurs',
+  more: 'Plus de marqueurs',
+  share: '{{percent}} %',
+  highlight: 'Où appliquer {{code}}',
+  save: 'En palette',
+};

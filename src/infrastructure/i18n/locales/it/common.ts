@@ -30,4 +30,5 @@ export const common: typeof english = {
     confirm: 'Scarta',
     cancel: 'Continua',
   },
+  closeSheet: 'Chiudi: {{title}}',
 };

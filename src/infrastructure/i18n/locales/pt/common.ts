@@ -30,4 +30,5 @@ export const common: typeof english = {
     confirm: 'Descartar',
     cancel: 'Continuar editando',
   },
+  closeSheet: 'Fechar: {{title}}',
 };
