@@ -10,3 +10,10 @@ export function listLabels(pattern) {
     .queryAllByLabelText(pattern)
     .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 }
+
+/** Waits for each button in turn and presses it. */
+export async function pressButtons(user, ...names) {
+  for (const name of names) {
+    await user.press(await screen.findByRole('button', { name }));
+  }
+}
