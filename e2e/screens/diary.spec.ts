@@ -54,6 +54,8 @@ test('editing an entry', async ({ app, t }) => {
   await app.captureScreen('diary-editor-end');
   await app.pressControl(t('diary.palettes.open'));
   await app.captureScreen('diary-palettes');
+  await app.getControl('searchbox', t('palettes.list.searchPlaceholder')).fill('zzz');
+  await app.captureScreen('diary-palettes-no-results');
 });
 
 test('the photo limit', async ({ app, page, t }) => {

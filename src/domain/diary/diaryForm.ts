@@ -1,5 +1,6 @@
 import type { DiaryEntry } from '../entities/diaryEntry';
 import type { Palette } from '../entities/palette';
+import { listMarkerIds } from '../palettes/paletteColors';
 import { parseHours } from './hours';
 
 export const NO_RATING = 0;
@@ -50,5 +51,5 @@ export function convertToDiaryEntry(entryId: string, values: DiaryFormValues): D
 
 /** Returns `markerIds` followed by the markers of `palette` that it lacks. */
 export function appendPaletteMarkers(markerIds: readonly string[], palette: Palette): string[] {
-  return [...new Set([...markerIds, ...palette.colors.map(({ markerId }) => markerId)])];
+  return [...new Set([...markerIds, ...listMarkerIds(palette.colors)])];
 }
