@@ -12,6 +12,7 @@ import { useCatalog } from '../../hooks/useCollection';
 import { useRecords } from '../../hooks/useRecords';
 import { Box } from '../common/Box';
 import { Button } from '../common/Button';
+import { CardRow } from '../common/CardRow';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { VirtualList } from '../common/VirtualList';
@@ -71,11 +72,13 @@ export function ImportPreviewList(props: ImportChoicesProps): ReactElement {
           {t(`importExport.preview.emptyGroups.${group}`)}
         </Text>
       }
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         'cause' in item ? (
           <RejectedRowCard row={item} onAddAsCustom={() => addAsCustomMarkers([item])} />
         ) : (
-          <PreviewEntryRow {...item} />
+          <CardRow isFirst={index === 0} isLast={index === preview[group].length - 1}>
+            <PreviewEntryRow {...item} />
+          </CardRow>
         )
       }
     />

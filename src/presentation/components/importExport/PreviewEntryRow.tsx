@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { PreviewEntry } from '../../../domain/collection/importPreview';
 import { isCustomMarker } from '../../../domain/entities/marker';
 import { Box } from '../common/Box';
-import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { ColorStrip } from '../markers/ColorStrip';
 import { describeMarker, formatBrandAndSeries, joinDetails } from '../markers/markerText';
@@ -17,16 +16,16 @@ export function PreviewEntryRow({ entry, marker, status }: PreviewEntry): ReactE
   const values = joinDetails((status === 'updated' || inkLevel !== 'full') && inkLabel, refillNote);
   const details = status === 'updated' ? t('importExport.preview.changesTo', { values }) : values;
   return (
-    <Card
+    <Box
       accessible
       aria-label={describeMarker(t, marker, marker.seriesName, customLabel, details)}
       flexDirection="row"
       alignItems="center"
       gap="m"
-      padding="s"
-      marginBottom="s"
+      paddingHorizontal="m"
+      paddingVertical="s"
     >
-      <ColorStrip colors={[marker]} width={60} height={44} />
+      <ColorStrip colors={[marker]} width={44} height={44} />
       <Box flex={1}>
         <Text numberOfLines={2}>
           <Text variant="bodyStrong">{marker.code}</Text> {marker.name}
@@ -38,6 +37,6 @@ export function PreviewEntryRow({ entry, marker, status }: PreviewEntry): ReactE
           </Text>
         ) : null}
       </Box>
-    </Card>
+    </Box>
   );
 }
