@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pickImportFile } from '../support/collectionImport';
-import { createOwnedMarker } from '../support/markers';
+import { catalog, createOwnedMarker } from '../support/markers';
 import { getButton } from '../support/queries';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, TABLET_SIZE } from '../support/renderApp';
 import { readUserData } from '../support/storage';
 
 const OWNED_B24 = { ownedMarkerIds: ['copic-ciao:B24'] };
@@ -21,6 +21,17 @@ describe('importing', () => {
     await user.press(getButton(/^Paste a list/));
 
     expect(await screen.findByLabelText('B24 Sky, Copic, Ciao')).toBeOnTheScreen();
+  });
+
+  test('returns to the detail pane of Tools on a tablet', async () => {
+    const { user, services } = await renderApp({ initialRoute: 'Tools', windowSize: TABLET_SIZE });
+    await services.clipboard.writeText('Ciao: B24');
+
+    await user.press(getButton(/^Import and export/));
+    await user.press(getButton(/^Paste a list/));
+    await user.press(await screen.findByRole('button', { name: 'Import 1 marker' }));
+
+    expect(getButton('Save as a file')).toBeOnTheScreen();
   });
 
   test('stores nothing when the preview is cancelled', async () => {
@@ -178,6 +189,21 @@ describe('exporting', () => {
     await user.press(getButton('Copy'));
 
     expect(await services.clipboard.readText()).toContain('Copic,Ciao,B24,Sky,');
+  });
+
+  test('reports a large export that the clipboard dropped', async () => {
+    const ownedMarkers = catalog.markers
+      .slice(0, 500)
+      .map(({ id }) => createOwnedMarker(id, { refillNote: 'a'.repeat(200) }));
+    const { user, services } = await renderApp({
+      initialRoute: 'ImportExport',
+      userData: { ownedMarkers },
+    });
+    services.clipboard.writeText.mockResolvedValue();
+
+    await user.press(getButton('Copy'));
+
+    expect(screen.getByText(/^This is too much for the clipboard/)).toBeOnTheScreen();
   });
 
   test('reports a failed save', async () => {

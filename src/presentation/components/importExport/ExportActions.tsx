@@ -19,6 +19,9 @@ interface ExportActionsProps {
   format: ExportFormat;
 }
 
+/** Longer text is read back, because Android drops a large clip without an error. */
+const MAX_UNVERIFIED_COPY_LENGTH = 100_000;
+
 export function ExportActions({ format }: ExportActionsProps): ReactElement {
   const { t } = useTranslation();
   const { services, stores, getCollection } = useSession();
@@ -41,6 +44,16 @@ export function ExportActions({ format }: ExportActionsProps): ReactElement {
     }
   }
 
+  async function copyExport(text: string): Promise<void> {
+    await copyText(text);
+    if (
+      text.length > MAX_UNVERIFIED_COPY_LENGTH &&
+      (await services.clipboard.readText()) !== text
+    ) {
+      showMessage(t('importExport.export.tooLargeToCopy'));
+    }
+  }
+
   async function runExport(deliverText: (text: string) => Promise<void>): Promise<void> {
     setIsExporting(true);
     const markers = listExportedMarkers(getCollection());
@@ -52,7 +65,7 @@ export function ExportActions({ format }: ExportActionsProps): ReactElement {
   const actions = [
     { icon: Download, title: t('importExport.export.saveFile'), deliverText: saveExport },
     { icon: Share, title: t('common.share'), deliverText: shareExport },
-    { icon: Copy, title: t('common.copy'), deliverText: copyText },
+    { icon: Copy, title: t('common.copy'), deliverText: copyExport },
   ];
   return (
     <RowGroup>

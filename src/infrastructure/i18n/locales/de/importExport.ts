@@ -31,6 +31,7 @@ export const importExport: typeof english = {
     saveFile: 'Als Datei speichern',
     saved: 'Datei gespeichert',
     failed: 'Der Export ist fehlgeschlagen. Prüfe den freien Speicher und versuche es erneut.',
+    tooLargeToCopy: 'Das ist zu viel für die Zwischenablage. Speichere es als Datei.',
   },
   preview: {
     title: 'Importvorschau',

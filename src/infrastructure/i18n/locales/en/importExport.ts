@@ -29,6 +29,7 @@ export const importExport = {
     saveFile: 'Save as a file',
     saved: 'File saved',
     failed: 'The export failed. Check your free storage and try again.',
+    tooLargeToCopy: 'This is too much for the clipboard. Save it as a file instead.',
   },
   preview: {
     title: 'Import preview',

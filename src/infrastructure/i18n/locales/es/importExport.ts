@@ -31,6 +31,7 @@ export const importExport: typeof english = {
     saveFile: 'Guardar como archivo',
     saved: 'Archivo guardado',
     failed: 'No se pudo exportar. Comprueba el espacio libre e inténtalo de nuevo.',
+    tooLargeToCopy: 'Es demasiado para el portapapeles. Guárdalo como archivo.',
   },
   preview: {
     title: 'Vista previa',

@@ -31,6 +31,7 @@ export const importExport: typeof english = {
     saveFile: 'Enregistrer dans un fichier',
     saved: 'Fichier enregistré',
     failed: 'L’export a échoué. Vérifiez l’espace libre et réessayez.',
+    tooLargeToCopy: 'C’est trop pour le presse-papiers. Enregistrez plutôt un fichier.',
   },
   preview: {
     title: 'Aperçu de l’import',

@@ -31,6 +31,7 @@ export const importExport: typeof english = {
     saveFile: 'Salva come file',
     saved: 'File salvato',
     failed: 'Esportazione non riuscita. Controlla lo spazio libero e riprova.',
+    tooLargeToCopy: 'È troppo per gli appunti. Salvalo come file.',
   },
   preview: {
     title: 'Anteprima importazione',

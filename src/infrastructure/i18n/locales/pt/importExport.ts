@@ -31,6 +31,7 @@ export const importExport: typeof english = {
     saveFile: 'Salvar como arquivo',
     saved: 'Arquivo salvo',
     failed: 'A exportação falhou. Verifique o espaço livre e tente de novo.',
+    tooLargeToCopy: 'É demais para a área de transferência. Salve como arquivo.',
   },
   preview: {
     title: 'Prévia da importação',
