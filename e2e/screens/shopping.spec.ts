@@ -1,6 +1,8 @@
 import { createStripedPng } from '../../test/support/images';
 import { test } from '../support/fixtures';
 
+const SWATCH_PHOTO = createStripedPng(['#F2F0EA', '#DE859B', '#F2F0EA']);
+
 test('buy check by code', async ({ app, page, t }) => {
   await app.openRoute('BuyCheck');
   await app.captureScreen('buy-check-intro');
@@ -20,10 +22,7 @@ test('buy check by code', async ({ app, page, t }) => {
 test('buy check by photo', async ({ app, t }) => {
   await app.openRoute('BuyCheck');
   await app.pressControl(t('buyCheck.scan'));
-  await app.chooseFile(
-    t('photos.choosePhoto'),
-    createStripedPng(['#F2F0EA', '#DE859B', '#F2F0EA']),
-  );
+  await app.chooseFile(t('photos.choosePhoto'), SWATCH_PHOTO);
   await app.getControl('button', t('photos.lighting.fix')).waitFor();
   await app.captureScreen('buy-check-photo');
   await app.tapPhoto(0.5, 0.5);
@@ -78,4 +77,14 @@ test('shopping tools without markers', async ({ app, page, t }) => {
   await app.openRoute('BuyCheck', { hasSampleData: false });
   await page.getByRole('searchbox').fill('R156');
   await app.captureScreen('buy-check-no-markers');
+});
+
+test('a scanned swatch, opened from Tools', async ({ app, t }) => {
+  await app.openRoute('Tools');
+  await app.captureScreen('color-map-preview');
+  await app.pressControl(t('tools.items.BuyCheck.title'));
+  await app.pressControl(t('buyCheck.scan'));
+  await app.chooseFile(t('photos.choosePhoto'), SWATCH_PHOTO);
+  await app.tapPhoto(0.5, 0.5);
+  await app.captureScreen('buy-check-from-tools');
 });

@@ -11,6 +11,7 @@ test.each([
   ['#00BCD4', 'cyan'],
   ['#87CEEB', 'sky'],
   ['#1F5FC0', 'blue'],
+  ['#12409F', 'blue'],
   ['#6A4FB3', 'violet'],
   ['#9C27B0', 'purple'],
   ['#FF69B4', 'pink'],

@@ -1,8 +1,8 @@
 import { findMarkersByCode } from '../catalog/codeLookup';
 import type { Collection } from '../collection/collection';
 import type { Lab } from '../color/lab';
-import { groupBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
+import { uniqueBy } from '../common/uniqueBy';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
@@ -59,9 +59,6 @@ export function checkMarker(
  */
 export function findInksByCode(catalog: Catalog, collection: Collection, code: string): Marker[] {
   const { current, aliased } = findMarkersByCode(catalog, code);
-  const markersByInkId = groupBy([...current, ...aliased], marker => marker.inkId);
-  return sortByOwnedBrand(
-    Array.from(markersByInkId.values(), ([firstMarker]) => firstMarker),
-    collection,
-  );
+  const inks = uniqueBy([...current, ...aliased], marker => marker.inkId);
+  return sortByOwnedBrand(inks, collection);
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Box } from './Box';
+import { CardRow } from './CardRow';
 import { Section } from './Section';
 import { VirtualList } from './VirtualList';
 
@@ -49,21 +50,10 @@ export function GroupedList<Item>({
         </Box>
       );
     }
-    const topRadius = entry.isFirst ? 'card' : 'none';
-    const bottomRadius = entry.isLast ? 'card' : 'none';
     return (
-      <Box
-        backgroundColor="surface"
-        borderColor="divider"
-        borderWidth={1}
-        borderTopWidth={entry.isFirst ? 1 : 0}
-        borderTopLeftRadius={topRadius}
-        borderTopRightRadius={topRadius}
-        borderBottomLeftRadius={bottomRadius}
-        borderBottomRightRadius={bottomRadius}
-      >
+      <CardRow isFirst={entry.isFirst} isLast={entry.isLast}>
         {renderRow(entry.item)}
-      </Box>
+      </CardRow>
     );
   }
 

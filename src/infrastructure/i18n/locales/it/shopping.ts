@@ -10,7 +10,7 @@ export const shopping: typeof english = {
     remove: 'Rimuovi {{code}} dalla lista dei desideri',
     tick: 'Ho comprato {{code}}',
   },
-  title: 'Lista acquisti',
+  title: 'Lista della spesa',
   views: {
     items: 'La mia lista',
     buyNext: 'Consigli',
