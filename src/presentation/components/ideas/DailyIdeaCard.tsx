@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Idea } from '../../../domain/entities/idea';
 import { formatDailyIdeaLabel, getIdeaText } from '../../../infrastructure/i18n/ideaText';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { Box } from '../common/Box';
 import { Card } from '../common/Card';
 import { Touchable } from '../common/Touchable';
@@ -16,6 +17,8 @@ interface DailyIdeaCardProps extends IdeaSelectionProps {
 
 export function DailyIdeaCard({ idea, selectedIdea, onSelect }: DailyIdeaCardProps): ReactElement {
   const { t } = useTranslation();
+  const isRow = useIsPhoneLandscape();
+  const width = isRow ? '50%' : '100%';
   const isSelected = idea === selectedIdea;
   const label = formatDailyIdeaLabel(t, idea);
   const { title, summary } = getIdeaText(t, idea);
@@ -26,9 +29,11 @@ export function DailyIdeaCard({ idea, selectedIdea, onSelect }: DailyIdeaCardPro
       aria-selected={isSelected}
       onPress={() => onSelect(idea)}
     >
-      <Card isSelected={isSelected}>
-        <IdeaPreview idea={idea} height={140} hasCodes />
-        <Box padding="l">
+      <Card isSelected={isSelected} flexDirection={isRow ? 'row' : 'column'} alignItems="center">
+        <Box width={width}>
+          <IdeaPreview idea={idea} height={140} hasCodes />
+        </Box>
+        <Box width={width} padding="l">
           <IdeaSummary idea={idea} label={label} />
         </Box>
       </Card>

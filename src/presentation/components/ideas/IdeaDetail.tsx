@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Idea } from '../../../domain/entities/idea';
 import { getIdeaText } from '../../../infrastructure/i18n/ideaText';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Box } from '../common/Box';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Footer } from '../common/Footer';
@@ -29,6 +31,8 @@ interface IdeaDetailProps {
 export function IdeaDetail({ idea }: IdeaDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isRow = useIsPhoneLandscape();
+  const columnFlex = isRow ? 1 : undefined;
   const { colors } = useIdeaPalette(idea);
   const { title } = getIdeaText(t, idea);
   const markerIds = colors.map(({ marker }) => marker.id);
@@ -40,11 +44,15 @@ export function IdeaDetail({ idea }: IdeaDetailProps): ReactElement {
       actions={<FavoriteButton ideaId={idea.id} />}
     >
       <ScrollContent>
-        <Card>
-          <IdeaPreview idea={idea} height={190} hasCodes />
-        </Card>
+        <Box flexDirection={isRow ? 'row' : 'column'} gap="l">
+          <Card flex={columnFlex}>
+            <IdeaPreview idea={idea} height={190} hasCodes />
+          </Card>
+          <Box flex={columnFlex} justifyContent="center">
+            <IdeaSummary idea={idea} label={formatLevelAndDuration(t, idea)} />
+          </Box>
+        </Box>
         <SetupNotice />
-        <IdeaSummary idea={idea} label={formatLevelAndDuration(t, idea)} />
         <IdeaSteps idea={idea} />
         {hasMarkers && <IdeaMarkers colors={colors} requiredCount={idea.exampleHexes.length} />}
         <RowGroup>

@@ -11,6 +11,7 @@ import { DiaryEntryDetail } from '../../components/diary/DiaryEntryDetail';
 import { DiaryList } from '../../components/diary/DiaryList';
 import { IdeaBrowser } from '../../components/ideas/IdeaBrowser';
 import { IdeaDetail } from '../../components/ideas/IdeaDetail';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLocalDate } from '../../hooks/useLocalDate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -21,6 +22,7 @@ export function IdeasScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const [view, setView] = useState<(typeof VIEWS)[number]>('ideas');
   const [selectedEntryId, setSelectedEntryId] = useState<string>();
   const [selectedIdea, setSelectedIdea] = useState<Idea>();
@@ -44,6 +46,15 @@ export function IdeasScreen(): ReactElement {
     [isTablet, navigation],
   );
 
+  const viewControl = (
+    <SegmentedControl
+      label={t('ideas.viewLabel')}
+      values={VIEWS}
+      selectedValue={view}
+      getLabel={value => t(`ideas.views.${value}`)}
+      onSelect={setView}
+    />
+  );
   const detail =
     view === 'ideas' ? (
       <IdeaDetail key={detailIdea.id} idea={detailIdea} />
@@ -53,16 +64,21 @@ export function IdeasScreen(): ReactElement {
 
   return (
     <SplitView detail={detail}>
-      <TabScreen title={t('app.tabs.ideas')}>
-        <Box paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
-          <SegmentedControl
-            label={t('ideas.viewLabel')}
-            values={VIEWS}
-            selectedValue={view}
-            getLabel={value => t(`ideas.views.${value}`)}
-            onSelect={setView}
-          />
-        </Box>
+      <TabScreen
+        title={t('app.tabs.ideas')}
+        actions={
+          isPhoneLandscape && (
+            <Box flex={1} marginRight="s">
+              {viewControl}
+            </Box>
+          )
+        }
+      >
+        {!isPhoneLandscape && (
+          <Box paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
+            {viewControl}
+          </Box>
+        )}
         {view === 'ideas' ? (
           <IdeaBrowser selectedIdea={isTablet ? detailIdea : undefined} onSelect={selectIdea} />
         ) : (

@@ -9,6 +9,18 @@ interface TechniqueIllustrationProps extends DrawingProps {
   height: number;
 }
 
+/** Every change to the collection creates a new `hexes` array, usually with the same colours. */
+function arePropsEqual(
+  previous: TechniqueIllustrationProps,
+  next: TechniqueIllustrationProps,
+): boolean {
+  return (
+    previous.ideaId === next.ideaId &&
+    previous.height === next.height &&
+    previous.hexes.join() === next.hexes.join()
+  );
+}
+
 export const TechniqueIllustration = memo(
   ({ ideaId, hexes, height }: TechniqueIllustrationProps): ReactElement => {
     const Drawing = TECHNIQUE_DRAWINGS[ideaId];
@@ -20,5 +32,6 @@ export const TechniqueIllustration = memo(
       </Box>
     );
   },
+  arePropsEqual,
 );
 TechniqueIllustration.displayName = 'TechniqueIllustration';
