@@ -77,6 +77,18 @@ test('returns fewer monochrome colours instead of other hues', () => {
   expect(listMarkerIds(colors)).toEqual(blueIds);
 });
 
+test('adds no lightness step that only a marker of another hue could fill', () => {
+  const pairIds = ['copic-sketch:YR04', 'copic-sketch:B24'];
+  const context = createPaletteContext([...pairIds, 'copic-sketch:G28', 'copic-sketch:RV25']);
+
+  const { colors } = generatePalette(
+    { kind: 'scheme', baseMarkerId: pairIds[0], scheme: 'complementary' },
+    context,
+  );
+
+  expect(listMarkerIds(colors)).toEqual(pairIds);
+});
+
 test('keeps one marker per ink from a list of markers', () => {
   const markerIds = ['copic-sketch:B24', 'copic-ciao:B24', 'copic-sketch:R29'];
 

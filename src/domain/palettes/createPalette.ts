@@ -3,10 +3,11 @@ import type { Lab } from '../color/lab';
 import type { Marker } from '../entities/marker';
 import type { Palette, PaletteSource, Scheme } from '../entities/palette';
 import { applyTargets, type PaletteTarget } from './applyTargets';
-import { createPaletteColor, createPaletteColors } from './paletteColors';
+import { createPaletteColor, createPaletteColors, getTargetLab } from './paletteColors';
 import type { PaletteContext } from './paletteRules';
 import { mergeByNearestMarker } from './photoColors';
-import { createSchemeTargets } from './schemeTargets';
+import { createSchemeTargets, SCHEME_HUE_OFFSETS } from './schemeTargets';
+import { createHuePredicate } from './snapTargets';
 
 /** What a new palette is made from. */
 export type PaletteInput =
@@ -16,7 +17,8 @@ export type PaletteInput =
   | { kind: 'photo'; labSets: Lab[][] }
   | { kind: 'markers'; markerIds: string[]; source: PaletteSource; name?: string };
 
-const DEFAULT_SCHEME_COLOR_COUNT = 5;
+/** The default size of a scheme, then the sizes that it can fall back to. */
+const SCHEME_COLOR_COUNTS = [5, 4, 3, 2];
 
 export const EMPTY_PALETTE: Palette = {
   id: '',
@@ -38,7 +40,17 @@ export function getSceneTargets(
   return scenes.find(({ id }) => id === sceneId)?.targets ?? [];
 }
 
-/** Rebuilds `palette` around `base`, with at least the default number of colours. Locked colours stay. */
+function countWrongHueColors({ colors }: Palette, { catalog }: PaletteContext): number {
+  return colors.filter(color => {
+    const hasTargetHue = createHuePredicate(getTargetLab(catalog, color));
+    return !hasTargetHue(resolveMarker(catalog, color.markerId));
+  }).length;
+}
+
+/**
+ * Rebuilds `palette` around `base`. Locked colours stay, and so does a size above the default.
+ * Otherwise lightness steps are added up to the default size, as long as markers of their hue are left.
+ */
 export function applyScheme(
   palette: Palette,
   base: Marker,
@@ -50,17 +62,21 @@ export function applyScheme(
       markerId !== palette.baseMarkerId &&
       resolveMarker(context.catalog, markerId).inkId !== base.inkId,
   );
-  const colorCount = Math.max(palette.colors.length, DEFAULT_SCHEME_COLOR_COUNT);
-  return applyTargets(
-    {
-      ...palette,
-      scheme,
-      baseMarkerId: base.id,
-      colors: [createPaletteColor(base), ...otherColors],
-    },
-    convertLabsToTargets(createSchemeTargets(base, scheme, colorCount)),
-    context,
-  );
+  const colors = [createPaletteColor(base), ...otherColors];
+
+  function buildScheme(colorCount: number): Palette {
+    const targets = convertLabsToTargets(createSchemeTargets(base, scheme, colorCount));
+    return applyTargets({ ...palette, scheme, baseMarkerId: base.id, colors }, targets, context);
+  }
+
+  if (palette.colors.length > SCHEME_COLOR_COUNTS[0]) {
+    return buildScheme(palette.colors.length);
+  }
+  return SCHEME_COLOR_COUNTS.filter(count => count >= SCHEME_HUE_OFFSETS[scheme].length)
+    .map(buildScheme)
+    .sort(
+      (first, second) => countWrongHueColors(first, context) - countWrongHueColors(second, context),
+    )[0];
 }
 
 /** Rebuilds `palette` from a scene. Locked colours stay. */

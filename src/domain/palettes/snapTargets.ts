@@ -28,7 +28,7 @@ export function hasSimilarHue(marker: Marker, hue: number): boolean {
 }
 
 /** Returns the hue rule for `targetLab`. Every marker satisfies that of a neutral target. */
-function createHuePredicate(targetLab: Lab): MarkerPredicate {
+export function createHuePredicate(targetLab: Lab): MarkerPredicate {
   const { l, c, h } = convertLabToLch(targetLab);
   return c >= getMinChromaticChroma(l) ? marker => hasSimilarHue(marker, h) : () => true;
 }
