@@ -22,8 +22,8 @@ const SAMPLES: { name: string; input: PaletteInput; colorCount?: number }[] = [
     },
   },
   {
-    name: 'Shallow lagoon',
-    input: { kind: 'scheme', scheme: 'analogous', baseMarkerId: 'copic-sketch:BG13' },
+    name: 'Spring meadow',
+    input: { kind: 'scheme', scheme: 'analogous', baseMarkerId: 'copic-sketch:G28' },
   },
   {
     name: 'Peonies from Marta',

@@ -10,7 +10,7 @@ import { SwatchText } from '../markers/SwatchText';
 interface EaselCellProps {
   marker: Marker;
   codeFontSize: number;
-  /** The parts of the cell that lie outside the safe area. They are coloured but hold no text. */
+  /** The margins that are coloured but hold no text, such as those outside the safe area. */
   insets: EdgeInsets;
 }
 

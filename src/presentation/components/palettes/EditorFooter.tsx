@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { listMarkerIds } from '../../../domain/palettes/paletteColors';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../common/Button';
@@ -16,9 +16,13 @@ interface EditorFooterProps {
   onSave: () => void;
 }
 
+/** In a narrower window, in points, the Regenerate icon would push Save onto a second row. */
+const MIN_WIDTH_FOR_ICON = 375;
+
 export function EditorFooter({ editor, onSave }: EditorFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
   return (
     <Footer>
       <Touchable
@@ -39,23 +43,17 @@ export function EditorFooter({ editor, onSave }: EditorFooterProps): ReactElemen
       <Button
         flex={1}
         variant="secondary"
-        icon={RefreshCw}
+        icon={width < MIN_WIDTH_FOR_ICON ? undefined : RefreshCw}
         label={t('palettes.editor.regenerate')}
         isDisabled={editor.regenerationBlocker !== undefined}
         onPress={editor.regenerateColors}
       />
-      {editor.hasUnsavedChanges ? (
-        <Button flex={6} label={t('common.save')} onPress={onSave} />
-      ) : (
-        <Button
-          flex={6}
-          variant="secondary"
-          icon={Check}
-          label={t('palettes.editor.saved')}
-          isDisabled
-          onPress={onSave}
-        />
-      )}
+      <Button
+        flex={1}
+        label={t('common.save')}
+        isDisabled={!editor.hasUnsavedChanges}
+        onPress={onSave}
+      />
     </Footer>
   );
 }

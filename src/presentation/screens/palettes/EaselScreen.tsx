@@ -14,6 +14,7 @@ import { calculateEaselLayout } from '../../components/palettes/easelLayout';
 import { useCatalog } from '../../hooks/useCollection';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/contexts';
+import { MIN_TARGET_SIZE } from '../../theme/theme';
 
 export function EaselScreen({ route, navigation }: ScreenProps<'Easel'>): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function EaselScreen({ route, navigation }: ScreenProps<'Easel'>): ReactE
   }): ReactElement {
     const top = rowIndex === 0 ? insets.top : 0;
     const bottom = rowIndex === rows.length - 1 ? insets.bottom : 0;
+    const closeButtonWidth = rowIndex === 0 ? MIN_TARGET_SIZE : 0;
     return (
       <Box flexDirection="row" height={top + Math.ceil(rowHeight) + bottom}>
         {row.map((marker, columnIndex) => (
@@ -56,7 +58,7 @@ export function EaselScreen({ route, navigation }: ScreenProps<'Easel'>): ReactE
               top,
               bottom,
               left: columnIndex === 0 ? insets.left : 0,
-              right: columnIndex === row.length - 1 ? insets.right : 0,
+              right: columnIndex === row.length - 1 ? insets.right + closeButtonWidth : 0,
             }}
           />
         ))}

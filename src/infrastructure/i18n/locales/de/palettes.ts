@@ -88,7 +88,6 @@ export const palettes: typeof english = {
   },
   editor: {
     regenerate: 'Variieren',
-    saved: 'Gesichert',
     undo: 'Letzte Änderung rückgängig machen',
     shareOrRename: 'Teilen oder umbenennen',
     base: 'Basis',

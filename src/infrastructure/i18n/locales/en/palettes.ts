@@ -86,7 +86,6 @@ export const palettes = {
   },
   editor: {
     regenerate: 'Regenerate',
-    saved: 'Saved',
     undo: 'Undo last change',
     shareOrRename: 'Share or rename',
     base: 'Base',

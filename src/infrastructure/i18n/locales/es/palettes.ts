@@ -87,7 +87,6 @@ export const palettes: typeof english = {
   },
   editor: {
     regenerate: 'Regenerar',
-    saved: 'Guardada',
     undo: 'Deshacer el último cambio',
     shareOrRename: 'Compartir o cambiar nombre',
     base: 'Base',

@@ -88,7 +88,6 @@ export const palettes: typeof english = {
   },
   editor: {
     regenerate: 'Régénérer',
-    saved: 'Enregistrée',
     undo: 'Annuler la dernière modification',
     shareOrRename: 'Partager ou renommer',
     base: 'Base',

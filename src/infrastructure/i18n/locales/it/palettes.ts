@@ -87,7 +87,6 @@ export const palettes: typeof english = {
   },
   editor: {
     regenerate: 'Rigenera',
-    saved: 'Salvata',
     undo: 'Annulla l’ultima modifica',
     shareOrRename: 'Condividi o rinomina',
     base: 'Base',

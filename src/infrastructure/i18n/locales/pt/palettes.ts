@@ -87,7 +87,6 @@ export const palettes: typeof english = {
   },
   editor: {
     regenerate: 'Regerar',
-    saved: 'Salva',
     undo: 'Desfazer a última alteração',
     shareOrRename: 'Compartilhar ou renomear',
     base: 'Base',
