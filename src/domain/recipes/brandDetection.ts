@@ -1,5 +1,5 @@
 import { splitWords } from '../catalog/nameLookup';
-import { indexBy } from '../common/groupBy';
+import { groupBy, indexBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
@@ -96,8 +96,8 @@ export function findPrecedingBrand(
   return undefined;
 }
 
-function scoreMention({ name, isOptional }: Mention, marker: Marker): number {
-  if (name && createNameKey(name) === createNameKey(marker.name)) {
+function scoreMention({ name, isOptional }: Mention, brandMarkers: readonly Marker[]): number {
+  if (name && brandMarkers.some(marker => createNameKey(marker.name) === createNameKey(name))) {
     return CODE_WITH_NAME_SCORE;
   }
   return isOptional ? OPTIONAL_MENTION_SCORE : MENTION_SCORE;
@@ -119,10 +119,10 @@ export function detectBrandIds(
   );
   const scoresByBrandId = new Map<string, number>();
   for (const mention of indexBy(mentions, ({ text }) => text).values()) {
-    for (const [brandId, marker] of indexBy(mention.candidates, candidate => candidate.brandId)) {
+    for (const [brandId, markers] of groupBy(mention.candidates, marker => marker.brandId)) {
       const score =
         scoresByBrandId.get(brandId) ?? (namedBrandIds.has(brandId) ? NAMED_BRAND_SCORE : 0);
-      scoresByBrandId.set(brandId, score + scoreMention(mention, marker));
+      scoresByBrandId.set(brandId, score + scoreMention(mention, markers));
     }
   }
   const maxScore = Math.max(...scoresByBrandId.values());

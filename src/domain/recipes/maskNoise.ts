@@ -2,7 +2,7 @@ const UNITS = 'mm|cm|inch|inches|gsm|g(?:/m2)?|lbs?|ml|oz|dpi|px|pt|min|pcs?';
 
 /** Stems in the six UI languages. A number before one of them is a count. */
 const COUNTED_NOUNS = [
-  'marker|pens?\\b|colou?r|set\\b|pack|piece|layer|coat|shades|times|minut|second|hour',
+  'markers|pens\\b|colou?rs|(?:marker |colou?r )?set\\b|pack|piece|layer|coat|shades|times|minut|second|hour',
   'rotulador|capas?\\b|veces|segundo|hora',
   'stifte|farben|schicht|sekunde|stunde',
   'marqueur|feutre|couleur|couche|fois|heure',
@@ -25,7 +25,8 @@ const NOISE_PATTERNS: Record<string, RegExp> = {
   leadingDecimalPoint: /(?<![\w.])\.\d+/g,
   price: /[$€£¥] ?\d[\d.,]*|\b\d{1,4}(?:[.,]\d\d)? ?[$€£%°]/g,
   paperSize: /\bA[3-6]\b/g,
-  quantity: /\b\d\d? ?[x×](?![a-z])(?:\d\d?\b)?|(?<![a-z])[x×] ?\d\d?\b/gi,
+  dimensions: /\b\d\d?[x×]\d\d?\b/gi,
+  quantity: /\b\d\d? ?[x×](?!\w)|(?<![a-z])[x×] ?\d\d?\b/gi,
   listItemNumber: /^\s*\d\d?[.)](?!\d)/g,
   toneRank: /(?<=\d)\(\d\)/g,
   measurement: new RegExp(`(?<![\\w-])\\d{1,4} ?(?:${UNITS})\\b`, 'g'),

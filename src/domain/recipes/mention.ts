@@ -1,3 +1,5 @@
+import { indexBy } from '../common/groupBy';
+import { normalizeCode } from '../common/text';
 import type { Marker } from '../entities/marker';
 import type { RecipeLine, TextRange } from './tokenizeRecipe';
 
@@ -19,10 +21,15 @@ export interface Mention extends TextRange {
   isOptional: boolean;
 }
 
-const PUNCTUATION = '[\\s,;/&+<>|~#*·•・、→⇒➡\\ufe0f—\'"‘’“”-]*';
+const PUNCTUATION = '[\\s,;/&+<>|~#*·•・、›»→⇒➡\\ufe0f—\'"‘’“”-]*';
 const CONJUNCTION = 'and|or|then|y|o|und|oder|et|ou|e|no\\.?';
 const LIST_SEPARATOR = new RegExp(`^${PUNCTUATION}(?:(?:${CONJUNCTION})${PUNCTUATION})?$`, 'i');
 
 export function isListSeparator(text: string): boolean {
   return LIST_SEPARATOR.test(text);
+}
+
+export function listDistinctCodes(mentions: readonly Mention[]): string[] {
+  const mentionsByCode = indexBy(mentions, ({ text }) => normalizeCode(text));
+  return Array.from(mentionsByCode.values(), ({ text }) => text);
 }

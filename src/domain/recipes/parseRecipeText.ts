@@ -1,18 +1,13 @@
-import {
-  type CodeNumbering,
-  detectCodeNumbering,
-  isCollidingCode,
-  resolveCode,
-} from '../catalog/codeNumbering';
+import type { CodeNumbering } from '../catalog/codeNumbering';
 import { indexBy } from '../common/groupBy';
-import { normalizeCode } from '../common/text';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import { detectBrandIds } from './brandDetection';
 import { findCodeMentions } from './codeMentions';
 import { groupMentions } from './groupMentions';
 import { findNameMentions } from './markerNames';
-import type { Mention } from './mention';
+import { listDistinctCodes, type Mention } from './mention';
+import { type ParseOptions, resolveMentions } from './resolveMentions';
 import {
   normalizeRecipeText,
   type RecipeLine,
@@ -28,13 +23,6 @@ export interface RecipeGroup {
 
 export interface RecognizedRange extends TextRange {
   isKnown: boolean;
-}
-
-export interface ParseOptions {
-  /** Overrides the detected numbering. */
-  numbering?: CodeNumbering;
-  /** The markers that the user chose for unknown codes. Keys come from normalizeCode. */
-  markerIdsByUnknownCode?: ReadonlyMap<string, string>;
 }
 
 export interface ParsedRecipe {
@@ -53,30 +41,7 @@ export interface ParsedRecipe {
   ranges: RecognizedRange[];
 }
 
-/** The only brand with codes that exist in both numberings. */
-const RENUMBERED_BRAND_ID = 'ohuhu';
-
-function resolveMention(
-  catalog: Catalog,
-  { spellings, candidates, name }: Mention,
-  brandId: string | undefined,
-  numbering: CodeNumbering,
-): Marker | undefined {
-  if (brandId === undefined) {
-    return undefined;
-  }
-  const [marker] = spellings.flatMap(code =>
-    resolveCode({ catalog, brandId }, code, numbering, name),
-  );
-  return marker ?? candidates.find(candidate => candidate.brandId === brandId);
-}
-
-function listDistinctCodes(mentions: readonly Mention[]): string[] {
-  const mentionsByCode = indexBy(mentions, ({ text }) => normalizeCode(text));
-  return Array.from(mentionsByCode.values(), ({ text }) => text);
-}
-
-function resolveMentions(
+function createParsedRecipe(
   catalog: Catalog,
   lines: readonly RecipeLine[],
   mentions: readonly Mention[],
@@ -85,24 +50,13 @@ function resolveMentions(
 ): Omit<ParsedRecipe, 'normalizedText'> {
   const brandIds = givenBrandId ? [givenBrandId] : detectBrandIds(catalog, lines, mentions);
   const brandId: string | undefined = brandIds[0];
-  const renumberedScope = { catalog, brandId: RENUMBERED_BRAND_ID };
-  const renumberedMentions = mentions.filter(
-    mention => (mention.brandId ?? brandId) === RENUMBERED_BRAND_ID,
+  const { markersByMention, numbering, collidingCodes } = resolveMentions(
+    catalog,
+    lines,
+    mentions,
+    brandId,
+    options,
   );
-  const numbering =
-    options.numbering ??
-    detectCodeNumbering(renumberedScope, listDistinctCodes(renumberedMentions));
-
-  const markersByMention = new Map<Mention, Marker>();
-  for (const mention of mentions) {
-    const chosenMarkerId = options.markerIdsByUnknownCode?.get(normalizeCode(mention.text));
-    const marker =
-      resolveMention(catalog, mention, mention.brandId ?? brandId, numbering) ??
-      (chosenMarkerId ? catalog.markersById.get(chosenMarkerId) : undefined);
-    if (marker) {
-      markersByMention.set(mention, marker);
-    }
-  }
   const recognizedMentions = mentions.filter(
     mention => markersByMention.has(mention) || !mention.isOptional,
   );
@@ -120,11 +74,7 @@ function resolveMentions(
     brandId,
     ambiguousBrandIds: isAmbiguous ? brandIds : [],
     numbering,
-    collidingCodes: listDistinctCodes(
-      renumberedMentions.filter(
-        ({ text, name }) => !name && isCollidingCode(renumberedScope, text),
-      ),
-    ),
+    collidingCodes,
     ranges: recognizedMentions.map(mention => ({
       start: mention.line.offset + mention.start,
       end: mention.line.offset + mention.end,
@@ -146,10 +96,10 @@ export function parseRecipeText(
   const normalizedText = normalizeRecipeText(text);
   const lines = tokenizeRecipe(catalog, normalizedText);
   const codeMentions = lines.flatMap(line => findCodeMentions(catalog, line));
-  const resultFromCodes = resolveMentions(catalog, lines, codeMentions, brandId, options);
+  const resultFromCodes = createParsedRecipe(catalog, lines, codeMentions, brandId, options);
   if (resultFromCodes.ranges.length > 0) {
     return { ...resultFromCodes, normalizedText };
   }
   const nameMentions = lines.flatMap(line => findNameMentions(catalog, line));
-  return { ...resolveMentions(catalog, lines, nameMentions, brandId, options), normalizedText };
+  return { ...createParsedRecipe(catalog, lines, nameMentions, brandId, options), normalizedText };
 }

@@ -6,7 +6,7 @@ const MAX_LABEL_LENGTH = 40;
 const MAX_IMPLICIT_LABEL_WORD_COUNT = 3;
 const CLAUSE_BOUNDARY = /[.,;:!?|。、\t]/;
 const DECORATION = /^[^\p{L}]+|[\s*_"”\]】]+$/gu;
-const IMPLICIT_LABEL_END = /[-—=→(|\t][ >*]*$/;
+const IMPLICIT_LABEL_END = /[-—=~→(|\]】\t][ >*]*$/;
 const SENTENCE_END = /[.!?]\s*$/;
 
 /** Returns the last clause of `text` without bullets and emphasis marks, if it is short enough. */

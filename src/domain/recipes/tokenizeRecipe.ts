@@ -27,8 +27,10 @@ export interface RecipeLine {
 }
 
 const WORD_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-ɏ]';
+/** A paste that lost its line breaks runs a code into the next one or into a label: "E11Hair". */
+const CODE_END = `(?:(?!${WORD_CHARACTER})|(?=[A-Z][a-z]|[A-Z]{1,3}\\d\\d))`;
 /** "E11", "W-3", "WG0.5" and "CGII00". */
-const CODE = `[A-Za-z]{1,3}(?:[ -]?II|ii)?-?\\d{1,5}(?:\\.\\d)?(?!${WORD_CHARACTER})`;
+const CODE = `[A-Za-z]{1,3}(?:[ -]?II|ii)?-?\\d{1,5}(?:\\.\\d)?${CODE_END}`;
 const DECIMAL = '\\d{1,4}(?:\\.\\d+)+';
 /** The plural of a code names a family, as in "the E30's". */
 const FAMILY = "[A-Z]{1,3}\\d?0['’]s\\b";

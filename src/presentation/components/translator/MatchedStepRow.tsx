@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { getMatchQuality } from '../../../domain/matching/matchQuality';
 import type { MatchedStep } from '../../../domain/recipes/translateRecipe';
 import { useInkLevel } from '../../hooks/useCollection';
@@ -16,18 +15,15 @@ import { StepSwatches } from './StepSwatches';
 
 interface MatchedStepRowProps {
   step: MatchedStep;
+  /** Gives the name a line of its own, above the brand and the quality. */
+  isNarrow: boolean;
   onPress: () => void;
 }
 
-/** In a narrower window, at the default text size, the quality label moves below the name. */
-const MIN_INLINE_QUALITY_WIDTH = 375;
-
-export function MatchedStepRow({ step, onPress }: MatchedStepRowProps): ReactElement {
+export function MatchedStepRow({ step, isNarrow, onPress }: MatchedStepRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDeltaE } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
   const { source, marker, deltaE, warning } = step;
-  const isStacked = width / fontScale < MIN_INLINE_QUALITY_WIDTH;
   const inkStatus = useInkLevel(marker.inkId) === 'low' && t('markers.inkLevel.low');
   const quality =
     deltaE !== undefined &&
@@ -39,6 +35,7 @@ export function MatchedStepRow({ step, onPress }: MatchedStepRowProps): ReactEle
       otherCode: warning.otherStep.marker.code,
       otherSourceCode: warning.otherStep.source.code,
     });
+  const name = <Text numberOfLines={2}>{marker.name || marker.code}</Text>;
 
   return (
     <Touchable
@@ -50,17 +47,21 @@ export function MatchedStepRow({ step, onPress }: MatchedStepRowProps): ReactEle
     >
       <Box flexDirection="row" alignItems="center" gap="m">
         <StepSwatches source={source} marker={marker} />
-        <Box
-          flex={1}
-          flexDirection={isStacked ? 'column' : 'row'}
-          alignItems={isStacked ? 'stretch' : 'center'}
-          columnGap="s"
-        >
-          <Box flexGrow={1} flexShrink={1}>
-            <Text numberOfLines={2}>{marker.name || marker.code}</Text>
-            <Text variant="caption">{joinDetails(marker.brandName, inkStatus)}</Text>
+        <Box flex={1}>
+          {isNarrow && name}
+          <Box
+            flexDirection="row"
+            flexWrap={isNarrow ? 'wrap' : 'nowrap'}
+            alignItems={isNarrow ? 'flex-start' : 'center'}
+            justifyContent="flex-end"
+            columnGap="s"
+          >
+            <Box flexGrow={1} flexShrink={1}>
+              {!isNarrow && name}
+              <Text variant="caption">{joinDetails(marker.brandName, inkStatus)}</Text>
+            </Box>
+            {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
           </Box>
-          {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
         </Box>
       </Box>
       {warningText ? (

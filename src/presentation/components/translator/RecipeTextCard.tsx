@@ -25,9 +25,8 @@ export function RecipeTextCard({ source }: RecipeTextCardProps): ReactElement {
   const hasText = text !== '';
 
   function clearText(): void {
-    setText('');
     showUndo(t('translator.input.cleared'), {
-      undoChange: () => setText(text),
+      undoChange: source.clearRecipe(),
       releasePhotos: () => {},
     });
   }

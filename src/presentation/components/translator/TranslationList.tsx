@@ -1,9 +1,12 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { hasColor } from '../../../domain/entities/marker';
 import type { TranslatedGroup, TranslatedStep } from '../../../domain/recipes/translateRecipe';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useOpenMarker } from '../../navigation/useAppNavigation';
 import { Box } from '../common/Box';
+import { Button } from '../common/Button';
 import { CardRow } from '../common/CardRow';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
@@ -25,6 +28,9 @@ interface StepItem {
   stepIndex: number;
 }
 
+/** In points at the default text size. A narrower list cannot fit a name beside a quality label. */
+const MIN_WIDE_LIST_WIDTH = 375;
+
 /** The translated steps by group. Pressing a step lets the user choose another marker for it. */
 export function TranslationList({
   translation,
@@ -34,6 +40,9 @@ export function TranslationList({
   const { t } = useTranslation();
   const openMarker = useOpenMarker();
   const [selectedStep, setSelectedStep] = useState<TranslatedStep>();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [size, handleLayout] = useLayoutSize();
+  const isNarrow = (size?.width ?? windowWidth) / fontScale < MIN_WIDE_LIST_WIDTH;
   const items = useMemo(
     () =>
       translation.groups.flatMap(group =>
@@ -58,7 +67,7 @@ export function TranslationList({
         {isFirst && group.label ? <Section title={group.label} /> : null}
         <CardRow isFirst={isFirst} isLast={stepIndex === group.steps.length - 1}>
           {step.status === 'matched' ? (
-            <MatchedStepRow step={step} onPress={() => selectStep(step)} />
+            <MatchedStepRow step={step} isNarrow={isNarrow} onPress={() => selectStep(step)} />
           ) : (
             <MissingStepRow step={step} onPress={() => selectStep(step)} />
           )}
@@ -67,19 +76,29 @@ export function TranslationList({
     );
   }
 
-  const hint = (
-    <Text variant="caption" textAlign="center" marginTop="l">
-      {t('translator.replaceHint')}
-    </Text>
+  const footer = (
+    <Box paddingTop="l">
+      <Text variant="caption" textAlign="center">
+        {t('translator.replaceHint')}
+      </Text>
+      {translation.hasReplacements && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('translator.resetReplacements')}
+          onPress={translation.resetReplacements}
+        />
+      )}
+    </Box>
   );
   return (
-    <>
+    <Box flex={1} onLayout={handleLayout}>
       <VirtualList
         data={items}
         renderItem={renderStep}
         getItemType={({ group, stepIndex }) => group.steps[stepIndex].status}
         ListHeaderComponent={header}
-        ListFooterComponent={items.length > 0 ? hint : emptyState}
+        ListFooterComponent={items.length > 0 ? footer : emptyState}
       />
       {selectedStep && (
         <MarkerPicker
@@ -94,6 +113,6 @@ export function TranslationList({
           onClose={() => setSelectedStep(undefined)}
         />
       )}
-    </>
+    </Box>
   );
 }

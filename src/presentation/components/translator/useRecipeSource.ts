@@ -9,6 +9,8 @@ import { useCatalog } from '../../hooks/useCollection';
 export interface RecipeSource {
   text: string;
   setText(text: string): void;
+  /** Clears the text and the choices made for it. Returns a function that restores both. */
+  clearRecipe(): () => void;
   /** Undefined while the brand is detected from the text. */
   chosenBrandId?: string;
   chooseBrand(brandId: string | undefined): void;
@@ -43,11 +45,14 @@ export function useRecipeSource(): RecipeSource {
 
   return {
     text,
-    setText(nextText) {
-      setText(nextText);
-      if (nextText === '') {
-        setChoices({});
-      }
+    setText,
+    clearRecipe() {
+      setText('');
+      setChoices({});
+      return () => {
+        setText(text);
+        setChoices(choices);
+      };
     },
     chosenBrandId: choices.brandId,
     chooseBrand: brandId => setChoices({ brandId }),

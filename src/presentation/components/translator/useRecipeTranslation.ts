@@ -22,6 +22,8 @@ export interface RecipeTranslation {
   targetBrandId?: string;
   setTargetBrandId(brandId: string | undefined): void;
   replaceMarker(source: Marker, marker: Marker): void;
+  hasReplacements: boolean;
+  resetReplacements(): void;
 }
 
 export function useRecipeTranslation(sourceGroups: readonly RecipeGroup[]): RecipeTranslation {
@@ -37,8 +39,8 @@ export function useRecipeTranslation(sourceGroups: readonly RecipeGroup[]): Reci
     () => createTranslationTarget(catalog, collection, targetBrandId),
     [catalog, collection, targetBrandId],
   );
-  const hasTooManyMarkers =
-    sourceGroups.flatMap(({ markers }) => markers).length > MAX_TRANSLATED_MARKER_COUNT;
+  const sources = sourceGroups.flatMap(({ markers }) => markers);
+  const hasTooManyMarkers = sources.length > MAX_TRANSLATED_MARKER_COUNT;
   const canTranslate = !hasTooManyMarkers && target.usableMarkers.length > 0;
   const groups = useMemo(
     () => (canTranslate ? translateRecipe(sourceGroups, target, replacements) : []),
@@ -51,6 +53,8 @@ export function useRecipeTranslation(sourceGroups: readonly RecipeGroup[]): Reci
     target,
     targetBrandId,
     setTargetBrandId: setChosenBrandId,
+    hasReplacements: sources.some(({ inkId }) => replacements.has(inkId)),
+    resetReplacements: () => setReplacements(new Map()),
     replaceMarker: (source, marker) =>
       setReplacements(new Map(replacements).set(source.inkId, marker.inkId)),
   };

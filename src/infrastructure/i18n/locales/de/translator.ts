@@ -75,4 +75,5 @@ export const translator: typeof english = {
     missing: 'Noch kein Marker für {{source}}',
     original: 'Originalrezept',
   },
+  resetReplacements: 'Zurück zu den besten Treffern',
 };

@@ -73,4 +73,5 @@ export const translator = {
     missing: 'No marker yet for {{source}}',
     original: 'Original recipe',
   },
+  resetReplacements: 'Back to the best matches',
 };

@@ -75,4 +75,5 @@ export const translator: typeof english = {
     missing: 'Aún sin rotulador para {{source}}',
     original: 'Receta original',
   },
+  resetReplacements: 'Volver a las mejores opciones',
 };

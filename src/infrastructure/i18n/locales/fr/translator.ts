@@ -79,4 +79,5 @@ export const translator: typeof english = {
     missing: 'Pas encore de marqueur pour {{source}}',
     original: 'Recette d’origine',
   },
+  resetReplacements: 'Revenir aux meilleures correspondances',
 };

@@ -77,4 +77,5 @@ export const translator: typeof english = {
     missing: 'Ancora nessun pennarello per {{source}}',
     original: 'Ricetta originale',
   },
+  resetReplacements: 'Torna agli abbinamenti migliori',
 };

@@ -75,4 +75,5 @@ export const translator: typeof english = {
     missing: 'Ainda sem marcador para {{source}}',
     original: 'Receita original',
   },
+  resetReplacements: 'Voltar às melhores opções',
 };
