@@ -10,6 +10,7 @@ test('translating the example', async ({ app, t }) => {
   await app.openRoute('Translator');
   await app.captureScreen('translator-intro');
   await app.pressControl(t('translator.intro.tryExample'));
+  await app.getControl('button', 'E11:').waitFor();
   await app.captureScreen('translator-result');
   await app.pressControl(t('translator.input.edit'));
   await app.captureScreen('translator-editing');
@@ -28,11 +29,13 @@ test('translating the example', async ({ app, t }) => {
 test('questions about a recipe', async ({ app, t }) => {
   await app.openRoute('Translator');
   await enterRecipe(app, t, 'Moon: Y000, Y00, Y23, then a rim of CG3 or Y999');
+  await app.getControl('button', 'CG3').waitFor();
   await app.captureScreen('translator-unknown');
   await app.pressControl('CG3');
   await app.captureScreen('translator-unknown-sheet');
   await app.openRoute('Translator');
   await enterRecipe(app, t, 'R22, R27');
+  await app.getControl('radio', 'Ohuhu').waitFor();
   await app.captureScreen('translator-ambiguous');
   await app.pressControl('Ohuhu', 'radio');
   await app.captureScreen('translator-numbering');

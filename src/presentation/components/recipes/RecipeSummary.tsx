@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Marker } from '../../../domain/entities/marker';
 import type { Recipe } from '../../../domain/entities/recipe';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -19,6 +20,7 @@ interface RecipeSummaryProps {
 export function RecipeSummary({ recipe, markers }: RecipeSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { height: windowHeight } = useWindowDimensions();
   const sourceBrandLabel = useSourceBrandLabel(recipe);
   const { photoName, updatedAt } = recipe;
   return (
@@ -30,7 +32,7 @@ export function RecipeSummary({ recipe, markers }: RecipeSummaryProps): ReactEle
           resizeMode="contain"
           width="100%"
           aspectRatio={4 / 3}
-          maxHeight={360}
+          maxHeight={windowHeight / 2}
           borderRadius="card"
         />
       ) : null}
