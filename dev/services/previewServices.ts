@@ -1,11 +1,13 @@
 import type { Services } from '../../src/domain/ports/services';
 import { idGenerator } from '../../src/infrastructure/device/idGenerator';
+import { createMemoryKeychain } from '../../test/fakes/memoryKeychain';
 import { createMemoryZipArchive } from '../../test/fakes/memoryZipArchive';
 import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserImageEncoder } from './browserImageEncoder';
 import { createBrowserDocumentPicker, createBrowserImagePicker } from './browserPickers';
 import { browserPrinter } from './browserPrinter';
 import { browserStorage } from './browserStorage';
+import { createPreviewAiClient, createPreviewOnDeviceModel } from './previewAi';
 
 /** Stands in for device features that have no counterpart in a browser. */
 async function ignoreCall(): Promise<void> {}
@@ -14,6 +16,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
   const fileSystem = await createBrowserFileSystem();
   const documentPicker = createBrowserDocumentPicker(fileSystem);
   return {
+    aiClient: createPreviewAiClient(query.get('aiFailure')),
     cameraPermission: {
       requestAccess: async () => query.get('camera') !== 'denied',
       openSettings: ignoreCall,
@@ -28,6 +31,9 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     imageEncoder: createBrowserImageEncoder(fileSystem),
     imagePicker: createBrowserImagePicker(fileSystem),
     keepAwake: { setEnabled: ignoreCall },
+    keychain: createMemoryKeychain(),
+    networkStatus: { isOffline: async () => query.has('offline') },
+    onDeviceModel: createPreviewOnDeviceModel(query.get('aiModel')),
     printer: browserPrinter,
     // Shared text goes to the clipboard, and a shared file is downloaded.
     share: {

@@ -1,7 +1,9 @@
+import { createFakeAiClient, createFakeOnDeviceModel } from './fakeAi';
 import { createFakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeImageEncoder } from './fakeImageEncoder';
 import { createFakeImagePicker } from './fakeImagePicker';
 import { createMemoryFileSystem } from './memoryFileSystem';
+import { createMemoryKeychain } from './memoryKeychain';
 import { createMemoryStorage } from './memoryStorage';
 import { createMemoryZipArchive } from './memoryZipArchive';
 
@@ -10,6 +12,7 @@ export function createFakeServices() {
   let clipboardText = '';
   let idCount = 0;
   return {
+    aiClient: createFakeAiClient(),
     cameraPermission: {
       requestAccess: jest.fn(async () => true),
       openSettings: jest.fn(async () => {}),
@@ -29,6 +32,9 @@ export function createFakeServices() {
     imageEncoder: createFakeImageEncoder(fileSystem),
     imagePicker: createFakeImagePicker(fileSystem),
     keepAwake: { setEnabled: jest.fn() },
+    keychain: createMemoryKeychain(),
+    networkStatus: { isOffline: jest.fn(async () => false) },
+    onDeviceModel: createFakeOnDeviceModel(),
     printer: { printHtml: jest.fn(async () => {}) },
     share: { shareText: jest.fn(async () => 'unknown'), shareFile: jest.fn(async () => 'unknown') },
     splashScreen: { hideSplashScreen: jest.fn() },

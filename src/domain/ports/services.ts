@@ -1,8 +1,11 @@
+import type { AiClient, OnDeviceModel } from './ai';
 import type { DocumentPicker } from './documentPicker';
 import type { FileSystem } from './fileSystem';
 import type { ImageEncoder } from './imageEncoder';
 import type { CameraPermission, ImagePicker } from './imagePicker';
+import type { Keychain } from './keychain';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { NetworkStatus } from './networkStatus';
 import type { Share } from './share';
 import type {
   Clipboard,
@@ -19,6 +22,7 @@ import type { ZipArchive } from './zipArchive';
 
 /** Everything the app needs from its environment. Each entry point passes its own implementations. */
 export interface Services {
+  aiClient: AiClient;
   cameraPermission: CameraPermission;
   clipboard: Clipboard;
   clock: Clock;
@@ -30,6 +34,9 @@ export interface Services {
   imageEncoder: ImageEncoder;
   imagePicker: ImagePicker;
   keepAwake: KeepAwake;
+  keychain: Keychain;
+  networkStatus: NetworkStatus;
+  onDeviceModel: OnDeviceModel;
   printer: Printer;
   share: Share;
   splashScreen: SplashScreen;

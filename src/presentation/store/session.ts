@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { deleteApiKeys } from '../../data/ai/deleteApiKeys';
 import { getBundledCatalog } from '../../data/catalog/loadCatalog';
 import { createPhotoPipeline, type PhotoPipeline } from '../../data/photos/photoPipeline';
 import { createPhotoStore, type PhotoStore } from '../../data/photos/photoStore';
@@ -113,6 +114,15 @@ function deleteOwnedWishlistItems({ stores, getCatalog, getCollection }: Session
   }
 }
 
+/** iOS keeps keychain entries after an uninstall. */
+async function deleteStaleApiKeys({ services, repository }: Session): Promise<void> {
+  if (repository.isFreshInstall) {
+    await deleteApiKeys(services.keychain).catch(error =>
+      console.warn('deleteApiKeys failed on a fresh install', error),
+    );
+  }
+}
+
 /** Loads the stored data and deletes the files that the previous run left behind. */
 export async function openSession(services: Services): Promise<Session> {
   const session = createSession(services, await openRepository(services));
@@ -120,5 +130,6 @@ export async function openSession(services: Services): Promise<Session> {
   // On a fresh install this stores the generationId, before any photo is saved under it.
   await session.flushWrites();
   await deleteStaleFiles(services, session.repository, session.photoStore);
+  await deleteStaleApiKeys(session);
   return session;
 }
