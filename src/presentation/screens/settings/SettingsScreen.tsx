@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AiSection } from '../../components/ai/AiSection';
 import { BackupSection } from '../../components/backup/BackupSection';
 import { EraseDataRow } from '../../components/backup/EraseDataRow';
 import { Card } from '../../components/common/Card';
@@ -20,6 +21,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <AppearanceControls />
         </Section>
         <BackupSection />
+        <AiSection />
         <Section title={t('settings.about.title')}>
           <Card>
             <ListRow

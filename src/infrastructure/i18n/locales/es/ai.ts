@@ -1,3 +1,115 @@
 import type { ai as english } from '../en/ai';
 
-export const ai: typeof english = {};
+export const ai: typeof english = {
+  title: 'IA opcional',
+  switch: {
+    label: 'Sugerencias de IA',
+    offHint: 'Mientras estén desactivadas, Nibwise nunca se conecta',
+    onHint: 'Pídelas en el editor de paletas',
+  },
+  disclosure: {
+    title: 'Qué sale de tu teléfono',
+    message: 'Solo cuando pides una sugerencia y solo al proveedor que elijas.',
+    ageLimit: 'Debes tener 18 años o más para usar estos servicios de IA.',
+    onDevice:
+      'La IA en el dispositivo, si es compatible, no envía estos datos. El sistema de IA de Android descarga un modelo y, con la IA activada, envía a Google sus propios diagnósticos de uso.',
+    details:
+      'El modo, la escena y el rotulador base son ejemplos; salen de la paleta que estés editando. El proveedor también ve tu clave y tu dirección IP.',
+    neverSent: 'Nunca se envían fotos, notas ni nombres',
+    consent: 'Activar la IA',
+  },
+  payload: {
+    fields: {
+      brands: 'Marca',
+      paletteMode: 'Modo de paleta',
+      scene: 'Escena',
+      baseMarker: 'Rotulador base',
+      ownedMarkers: 'Tus códigos y valores hex',
+    },
+    freeMode: 'Elección libre',
+    none: 'Nada',
+  },
+  mode: 'Dónde se ejecuta la IA',
+  modes: {
+    device: 'En el dispositivo',
+    key: 'Mi propia clave',
+  },
+  provider: 'Proveedor',
+  providerHints: {
+    openrouter: 'Pasa la solicitud a un modelo de Google y usa tu saldo',
+    gemini: 'Va directo a Google, con una clave de AI Studio',
+  },
+  key: {
+    label: 'Clave de API',
+    title: 'Tu clave de {{provider}}',
+    statuses: {
+      saved: 'Guardada',
+      missing: 'Sin añadir',
+    },
+    hint: 'Crea una en {{keyPageAddress}}',
+    replaceHint: 'Hay una clave guardada. Introduce otra para sustituirla.',
+    privacy: 'Se guarda en el llavero, nunca en una copia de seguridad',
+    save: 'Guardar clave',
+    remove: 'Quitar clave',
+    removal: {
+      title: '¿Quitar esta clave?',
+      message: 'Se borrará de este dispositivo. Seguirá siendo válida en {{provider}}.',
+      confirm: 'Quitar',
+      failed: 'No se pudo quitar la clave. Inténtalo de nuevo.',
+    },
+    errors: {
+      empty: 'Pega o escribe tu clave',
+      tooLong: 'Una clave tiene como máximo {{limit}} caracteres',
+      invalidCharacters: 'Introduce solo la clave, sin espacios, comillas ni otro texto',
+      emptyClipboard: 'No hay nada que pegar. Copia antes tu clave.',
+      writeFailed: 'El llavero no pudo guardar la clave. Inténtalo de nuevo.',
+    },
+  },
+  model: {
+    title: 'Modelo en el dispositivo',
+    statuses: {
+      checking: 'Comprobando…',
+      downloadable: 'Android lo descarga una vez. Es grande: usa wifi.',
+      downloading: 'Descargando. Puedes salir de esta pantalla.',
+      available: 'Listo. Funciona sin conexión.',
+    },
+    download: 'Descargar el modelo',
+    downloadFailures: {
+      noDiskSpace: 'El modelo no cabe. Libera espacio e inténtalo de nuevo.',
+      interrupted: 'La descarga falló. Revisa tu conexión e inténtalo de nuevo.',
+    },
+    unsupported: 'Este dispositivo no puede ejecutar la IA por sí solo.',
+    useKey: 'Usar mi propia clave',
+  },
+  suggestion: {
+    button: 'Sugerir con IA',
+    pendingHosted: 'Pidiendo una paleta a {{provider}}…',
+    pendingOnDevice: 'Eligiendo colores en este dispositivo…',
+    applied: 'Sugerencia de IA ajustada a tus rotuladores',
+    unchanged: 'Tu paleta no ha cambiado.',
+    enterKey: 'Introducir clave',
+    openSettings: 'Abrir Ajustes',
+  },
+  failures: {
+    offline: 'IA no disponible; las funciones sin conexión siguen funcionando',
+    connectionFailed: 'No se pudo contactar con el proveedor. Revisa tu conexión.',
+    timeout: 'La IA tardó demasiado en responder.',
+    missingKey: 'Añade tu clave de API para recibir sugerencias.',
+    keyRejected: 'El proveedor rechazó tu clave.',
+    noCredit: 'Tu cuenta del proveedor no tiene saldo.',
+    rateLimited: 'Has alcanzado el límite de solicitudes del proveedor. Inténtalo más tarde.',
+    unsupportedRegion:
+      'Este proveedor no está disponible en tu país o requiere activar la facturación.',
+    modelNotFound: 'El proveedor no ofrece este modelo. Prueba con el otro.',
+    requestRejected: 'El servicio de IA no aceptó la solicitud.',
+    serverError: 'El servidor del proveedor tiene un problema. Inténtalo más tarde.',
+    blockedReply: 'El filtro de contenido de la IA bloqueó la respuesta.',
+    truncatedReply: 'La respuesta de la IA llegó cortada.',
+    emptyReply: 'La respuesta de la IA llegó vacía.',
+    malformedReply: 'La respuesta de la IA no era una paleta.',
+    modelUnavailable: 'El modelo no está listo en este dispositivo.',
+    modelBusy: 'El modelo del dispositivo está ocupado. Inténtalo más tarde con la app abierta.',
+    noDiskSpace: 'El modelo del dispositivo necesita más espacio libre.',
+    unexpected: 'La IA se detuvo por un error desconocido.',
+  },
+};

@@ -1,3 +1,115 @@
 import type { ai as english } from '../en/ai';
 
-export const ai: typeof english = {};
+export const ai: typeof english = {
+  title: 'IA facoltativa',
+  switch: {
+    label: 'Suggerimenti IA',
+    offHint: 'Finché sono disattivati, Nibwise non va mai online',
+    onHint: 'Chiedili nell’editor delle palette',
+  },
+  disclosure: {
+    title: 'Cosa esce dal tuo telefono',
+    message: 'Solo quando chiedi un suggerimento e solo al fornitore che scegli.',
+    ageLimit: 'Devi avere almeno 18 anni per usare questi servizi di IA.',
+    onDevice:
+      'L’IA sul dispositivo, se supportata, non invia questi dati. Il sistema di IA di Android scarica un modello e, con l’IA attiva, invia a Google la propria diagnostica d’uso.',
+    details:
+      'Modalità, scena e pennarello base sono esempi; dipendono dalla palette che stai modificando. Il fornitore vede anche la tua chiave e il tuo indirizzo IP.',
+    neverSent: 'Foto, note e nomi non vengono mai inviati',
+    consent: 'Attiva l’IA',
+  },
+  payload: {
+    fields: {
+      brands: 'Marca',
+      paletteMode: 'Modalità palette',
+      scene: 'Scena',
+      baseMarker: 'Pennarello di base',
+      ownedMarkers: 'I tuoi codici e valori hex',
+    },
+    freeMode: 'Scelta libera',
+    none: 'Niente',
+  },
+  mode: 'Dove viene eseguita l’IA',
+  modes: {
+    device: 'Sul dispositivo',
+    key: 'La mia chiave',
+  },
+  provider: 'Fornitore',
+  providerHints: {
+    openrouter: 'Inoltra la richiesta a un modello di Google e usa il tuo credito',
+    gemini: 'Va direttamente a Google, con una chiave di AI Studio',
+  },
+  key: {
+    label: 'Chiave API',
+    title: 'La tua chiave {{provider}}',
+    statuses: {
+      saved: 'Salvata',
+      missing: 'Non impostata',
+    },
+    hint: 'Creane una su {{keyPageAddress}}',
+    replaceHint: 'C’è una chiave salvata. Inseriscine un’altra per sostituirla.',
+    privacy: 'Resta nel portachiavi, mai in un backup',
+    save: 'Salva chiave',
+    remove: 'Rimuovi chiave',
+    removal: {
+      title: 'Rimuovere questa chiave?',
+      message: 'Verrà eliminata da questo dispositivo. Resta valida su {{provider}}.',
+      confirm: 'Rimuovi',
+      failed: 'Impossibile rimuovere la chiave. Riprova.',
+    },
+    errors: {
+      empty: 'Incolla o scrivi la tua chiave',
+      tooLong: 'Una chiave ha al massimo {{limit}} caratteri',
+      invalidCharacters: 'Inserisci solo la chiave, senza spazi, virgolette o altro testo',
+      emptyClipboard: 'Non c’è nulla da incollare. Prima copia la tua chiave.',
+      writeFailed: 'Il portachiavi non ha salvato la chiave. Riprova.',
+    },
+  },
+  model: {
+    title: 'Modello sul dispositivo',
+    statuses: {
+      checking: 'Verifica in corso…',
+      downloadable: 'Android lo scarica una volta. È grande: usa il Wi-Fi.',
+      downloading: 'Download in corso. Puoi lasciare questa schermata.',
+      available: 'Pronto. Funziona senza connessione.',
+    },
+    download: 'Scarica il modello',
+    downloadFailures: {
+      noDiskSpace: 'Lo spazio non basta. Liberane un po’ e riprova.',
+      interrupted: 'Download non riuscito. Controlla la connessione e riprova.',
+    },
+    unsupported: 'Questo dispositivo non può eseguire l’IA da solo.',
+    useKey: 'Usa la mia chiave',
+  },
+  suggestion: {
+    button: 'Suggerisci con l’IA',
+    pendingHosted: '{{provider}} sta creando una palette…',
+    pendingOnDevice: 'Scelta dei colori su questo dispositivo…',
+    applied: 'Suggerimento IA adattato ai tuoi pennarelli',
+    unchanged: 'La tua palette non è cambiata.',
+    enterKey: 'Inserisci chiave',
+    openSettings: 'Apri Impostazioni',
+  },
+  failures: {
+    offline: 'IA non disponibile; le funzioni offline restano attive',
+    connectionFailed: 'Impossibile raggiungere il fornitore. Controlla la connessione.',
+    timeout: 'L’IA ha impiegato troppo tempo a rispondere.',
+    missingKey: 'Aggiungi la tua chiave API per ricevere suggerimenti.',
+    keyRejected: 'Il fornitore ha rifiutato la tua chiave.',
+    noCredit: 'Il tuo account presso il fornitore non ha più credito.',
+    rateLimited: 'Hai raggiunto il limite di richieste del fornitore. Riprova più tardi.',
+    unsupportedRegion:
+      'Questo fornitore non è disponibile nel tuo paese o richiede di attivare la fatturazione.',
+    modelNotFound: 'Il fornitore non offre questo modello. Prova l’altro.',
+    requestRejected: 'Il servizio di IA non ha accettato la richiesta.',
+    serverError: 'Il server del fornitore ha un problema. Riprova più tardi.',
+    blockedReply: 'Il filtro dei contenuti dell’IA ha bloccato la risposta.',
+    truncatedReply: 'La risposta dell’IA è stata troncata.',
+    emptyReply: 'La risposta dell’IA era vuota.',
+    malformedReply: 'La risposta dell’IA non era una palette.',
+    modelUnavailable: 'Il modello non è pronto su questo dispositivo.',
+    modelBusy: 'Il modello è occupato. Riprova più tardi tenendo l’app aperta.',
+    noDiskSpace: 'Il modello richiede più spazio libero.',
+    unexpected: 'L’IA si è fermata per un errore sconosciuto.',
+  },
+};

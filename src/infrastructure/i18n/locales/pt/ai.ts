@@ -1,3 +1,115 @@
 import type { ai as english } from '../en/ai';
 
-export const ai: typeof english = {};
+export const ai: typeof english = {
+  title: 'IA opcional',
+  switch: {
+    label: 'Sugestões de IA',
+    offHint: 'Com isto desativado, o Nibwise nunca se conecta',
+    onHint: 'Peça uma no editor de paletas',
+  },
+  disclosure: {
+    title: 'O que sai do seu celular',
+    message: 'Só quando você pede uma sugestão, e só para o provedor que escolher.',
+    ageLimit: 'É preciso ter 18 anos ou mais para usar estes serviços de IA.',
+    onDevice:
+      'A IA no aparelho, quando compatível, não envia estes dados. O sistema de IA do Android baixa um modelo e, com a IA ativada, envia ao Google seus próprios diagnósticos de uso.',
+    details:
+      'Modo, cena e marcador base são exemplos; eles vêm da paleta que você estiver editando. O provedor também vê sua chave e seu endereço IP.',
+    neverSent: 'Fotos, notas e nomes nunca são enviados',
+    consent: 'Ativar a IA',
+  },
+  payload: {
+    fields: {
+      brands: 'Marca',
+      paletteMode: 'Modo da paleta',
+      scene: 'Cena',
+      baseMarker: 'Marcador base',
+      ownedMarkers: 'Seus códigos e valores hex',
+    },
+    freeMode: 'Escolha livre',
+    none: 'Nada',
+  },
+  mode: 'Onde a IA é executada',
+  modes: {
+    device: 'No aparelho',
+    key: 'Minha chave',
+  },
+  provider: 'Provedor',
+  providerHints: {
+    openrouter: 'Repassa o pedido a um modelo do Google e usa seu saldo',
+    gemini: 'Vai direto ao Google, com uma chave do AI Studio',
+  },
+  key: {
+    label: 'Chave de API',
+    title: 'Sua chave do {{provider}}',
+    statuses: {
+      saved: 'Salva',
+      missing: 'Não definida',
+    },
+    hint: 'Crie uma em {{keyPageAddress}}',
+    replaceHint: 'Há uma chave salva. Digite outra para substituí-la.',
+    privacy: 'Fica no cofre de chaves, nunca em um backup',
+    save: 'Salvar chave',
+    remove: 'Remover chave',
+    removal: {
+      title: 'Remover esta chave?',
+      message: 'Ela será apagada deste aparelho. Continua válida no {{provider}}.',
+      confirm: 'Remover',
+      failed: 'Não foi possível remover a chave. Tente de novo.',
+    },
+    errors: {
+      empty: 'Cole ou digite sua chave',
+      tooLong: 'Uma chave tem no máximo {{limit}} caracteres',
+      invalidCharacters: 'Digite só a chave, sem espaços, aspas ou outro texto',
+      emptyClipboard: 'Não há nada para colar. Copie sua chave primeiro.',
+      writeFailed: 'Não foi possível salvar a chave. Tente de novo.',
+    },
+  },
+  model: {
+    title: 'Modelo no aparelho',
+    statuses: {
+      checking: 'Verificando…',
+      downloadable: 'O Android baixa uma única vez. É grande, então use Wi-Fi.',
+      downloading: 'Baixando. Você pode sair desta tela.',
+      available: 'Pronto. Funciona sem conexão.',
+    },
+    download: 'Baixar o modelo',
+    downloadFailures: {
+      noDiskSpace: 'O modelo não cabe. Libere espaço e tente de novo.',
+      interrupted: 'O download falhou. Verifique sua conexão e tente de novo.',
+    },
+    unsupported: 'Este aparelho não consegue executar a IA sozinho.',
+    useKey: 'Usar minha chave',
+  },
+  suggestion: {
+    button: 'Sugerir com IA',
+    pendingHosted: 'Pedindo uma paleta ao {{provider}}…',
+    pendingOnDevice: 'Escolhendo cores neste aparelho…',
+    applied: 'Sugestão da IA ajustada aos seus marcadores',
+    unchanged: 'Sua paleta não mudou.',
+    enterKey: 'Inserir chave',
+    openSettings: 'Abrir Ajustes',
+  },
+  failures: {
+    offline: 'IA indisponível; os recursos offline continuam funcionando',
+    connectionFailed: 'Não foi possível acessar o provedor. Verifique sua conexão.',
+    timeout: 'A IA demorou demais para responder.',
+    missingKey: 'Adicione sua chave de API para receber sugestões.',
+    keyRejected: 'O provedor recusou sua chave.',
+    noCredit: 'Sua conta no provedor está sem saldo.',
+    rateLimited: 'Você atingiu o limite de pedidos do provedor. Tente mais tarde.',
+    unsupportedRegion:
+      'Este provedor não está disponível no seu país ou exige ativar o faturamento.',
+    modelNotFound: 'O provedor não oferece este modelo. Tente o outro.',
+    requestRejected: 'O serviço de IA não aceitou o pedido.',
+    serverError: 'O servidor do provedor está com problemas. Tente mais tarde.',
+    blockedReply: 'O filtro de conteúdo da IA bloqueou a resposta.',
+    truncatedReply: 'A resposta da IA veio cortada.',
+    emptyReply: 'A resposta da IA veio vazia.',
+    malformedReply: 'A resposta da IA não era uma paleta.',
+    modelUnavailable: 'O modelo não está pronto neste aparelho.',
+    modelBusy: 'O modelo está ocupado. Tente mais tarde com o app aberto.',
+    noDiskSpace: 'O modelo precisa de mais espaço livre.',
+    unexpected: 'A IA parou por um erro desconhecido.',
+  },
+};
