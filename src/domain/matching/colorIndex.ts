@@ -1,32 +1,26 @@
-import { calculateDeltaE } from '../color/deltaE';
 import type { Lab } from '../color/lab';
 import { memoizeByReference } from '../common/memoize';
+import { uniqueBy } from '../common/uniqueBy';
 import { hasColor, type Marker, type MarkerMatch } from '../entities/marker';
-
-interface IndexEntry extends Lab {
-  chroma: number;
-  marker: Marker;
-}
+import {
+  type BoundedColor,
+  calculateLightnessBound,
+  createBoundedColor,
+  type NearestSearch,
+  searchEntries,
+} from './nearestSearch';
 
 /** One entry per ink, sorted by ascending L*. */
-export type ColorIndex = readonly IndexEntry[];
+export type ColorIndex = readonly BoundedColor<Marker>[];
 
-/** Lower bounds of 1 − |R_T| / 2. The rotation term R_T vanishes when both b* are positive. */
-const MIN_ROTATION_FACTOR = 0.1339;
-const MIN_ROTATION_FACTOR_FOR_POSITIVE_B = 0.9999;
+/** How many entries are searched in one direction before turning to the other. */
+const BLOCK_SIZE = 16;
 
 /** Blenders are skipped, and of several markers with one ink only the first is indexed. */
 export function createColorIndex(markers: readonly Marker[]): ColorIndex {
-  const inkIds = new Set<string>();
-  const entries: IndexEntry[] = [];
-  for (const marker of markers) {
-    if (hasColor(marker) && !inkIds.has(marker.inkId)) {
-      const { l, a, b } = marker.lab;
-      inkIds.add(marker.inkId);
-      entries.push({ l, a, b, chroma: Math.sqrt(a * a + b * b), marker });
-    }
-  }
-  return entries.sort((first, second) => first.l - second.l);
+  return uniqueBy(markers.filter(hasColor), ({ inkId }) => inkId)
+    .map(marker => createBoundedColor(marker.lab, marker))
+    .sort((first, second) => first.l - second.l);
 }
 
 /** Like createColorIndex, cached per array. */
@@ -47,22 +41,11 @@ function findLightnessIndex(colorIndex: ColorIndex, lightness: number): number {
   return low;
 }
 
-/** Inserts `match` into the sorted `matches`, dropping the last one beyond `maxLength`. */
-function insertMatch(matches: MarkerMatch[], match: MarkerMatch, maxLength: number): void {
-  let index = matches.length < maxLength ? matches.length : maxLength - 1;
-  while (index > 0 && matches[index - 1].deltaE > match.deltaE) {
-    matches[index] = matches[index - 1];
-    index--;
-  }
-  matches[index] = match;
-}
-
 /**
  * Returns the `resultCount` markers nearest to `targetLab` by exact CIEDE2000, nearest first.
  * With `isCandidate`, only the markers that satisfy it are considered.
  *
- * The search moves outwards from the target's L* and evaluates the formula only for entries that
- * two lower bounds cannot exclude. docs/color-rules.md states the bounds.
+ * The searched range grows outwards from the target's L* until lightness alone excludes the rest.
  */
 export function findNearestMarkers(
   colorIndex: ColorIndex,
@@ -70,56 +53,39 @@ export function findNearestMarkers(
   resultCount: number,
   isCandidate?: (marker: Marker) => boolean,
 ): MarkerMatch[] {
-  const { l, a, b } = targetLab;
-  const targetChroma = Math.sqrt(a * a + b * b);
+  const target = createBoundedColor(targetLab, undefined);
+  const search: NearestSearch = {
+    target,
+    resultCount,
+    isCandidate,
+    matches: [],
+    squaredCutoff: Infinity,
+  };
   const entryCount = colorIndex.length;
-  const matches: MarkerMatch[] = [];
-  let squaredCutoff = resultCount > 0 ? Infinity : -1;
-  let lighterIndex = findLightnessIndex(colorIndex, l);
-  let darkerIndex = lighterIndex - 1;
-  let isLighterStep = false;
+  let startIndex = findLightnessIndex(colorIndex, target.l);
+  let endIndex = startIndex;
+  let hasGrown = resultCount > 0;
 
-  while (darkerIndex >= 0 || lighterIndex < entryCount) {
-    isLighterStep = darkerIndex < 0 || (!isLighterStep && lighterIndex < entryCount);
-    const entry = colorIndex[isLighterStep ? lighterIndex++ : darkerIndex--];
-
-    const meanOffset = (entry.l + l) / 2 - 50;
-    const lightnessBound =
-      (entry.l - l) / (1 + 0.015 * (meanOffset < 0 ? -meanOffset : meanOffset));
-    const remainingBudget = squaredCutoff - lightnessBound * lightnessBound;
-    if (remainingBudget < 0) {
-      // The lightness bound grows with |ΔL|, so no further entry in this direction can qualify.
-      if (isLighterStep) {
-        lighterIndex = entryCount;
-      } else {
-        darkerIndex = -1;
-      }
-      continue;
-    }
-
-    const deltaA = entry.a - a;
-    const deltaB = entry.b - b;
-    const rotationFactor =
-      b > 0 && entry.b > 0 ? MIN_ROTATION_FACTOR_FOR_POSITIVE_B : MIN_ROTATION_FACTOR;
-    const maxChromaScale = 1.288 + 0.0225 * (targetChroma + entry.chroma);
+  while (hasGrown) {
+    hasGrown = false;
     if (
-      rotationFactor * (deltaA * deltaA + deltaB * deltaB) >
-      remainingBudget * maxChromaScale * maxChromaScale
+      endIndex < entryCount &&
+      calculateLightnessBound(target, colorIndex[endIndex]) <= search.squaredCutoff
     ) {
-      continue;
+      const blockStart = endIndex;
+      endIndex = Math.min(entryCount, endIndex + BLOCK_SIZE);
+      searchEntries(search, colorIndex, blockStart, endIndex);
+      hasGrown = true;
     }
-    if (isCandidate && !isCandidate(entry.marker)) {
-      continue;
-    }
-
-    const deltaE = calculateDeltaE(targetLab, entry.marker.lab);
-    if (deltaE * deltaE < squaredCutoff) {
-      insertMatch(matches, { marker: entry.marker, deltaE }, resultCount);
-      if (matches.length === resultCount) {
-        const cutoff = matches[resultCount - 1].deltaE;
-        squaredCutoff = cutoff * cutoff;
-      }
+    if (
+      startIndex > 0 &&
+      calculateLightnessBound(target, colorIndex[startIndex - 1]) <= search.squaredCutoff
+    ) {
+      const blockEnd = startIndex;
+      startIndex = Math.max(0, startIndex - BLOCK_SIZE);
+      searchEntries(search, colorIndex, startIndex, blockEnd);
+      hasGrown = true;
     }
   }
-  return matches;
+  return search.matches;
 }
