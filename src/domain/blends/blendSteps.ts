@@ -1,8 +1,8 @@
-import { calculateDeltaE } from '../color/deltaE';
 import { calculateHueDistance } from '../color/lch';
 import { groupBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
 import { hasColor, type Marker } from '../entities/marker';
+import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
 
 /** The sign of the change in L*. */
 export type StepDirection = typeof LIGHTER | typeof DARKER;
@@ -80,29 +80,31 @@ export const findEstimatedStep: StepFinder = (
   companion = marker,
 ) => {
   const markersByLightness = groupByLightness(candidates);
-  let nearestMarker: Marker | undefined;
-  let nearestDeltaE = Infinity;
+
+  function isValidStep(candidate: Marker): boolean {
+    const step = direction * (candidate.lab.l - marker.lab.l);
+    return (
+      hasSimilarHue(marker, candidate) &&
+      hasSimilarHue(companion, candidate) &&
+      step >= MIN_LIGHTNESS_STEP &&
+      step <= MAX_LIGHTNESS_STEP
+    );
+  }
+
   for (const tier of LIGHTNESS_STEP_TIERS) {
-    for (const wholeStep of tier) {
-      for (const candidate of markersByLightness.get(
-        Math.round(marker.lab.l) + direction * wholeStep,
-      ) ?? []) {
-        const step = direction * (candidate.lab.l - marker.lab.l);
-        const isValid =
-          step >= MIN_LIGHTNESS_STEP &&
-          step <= MAX_LIGHTNESS_STEP &&
-          hasSimilarHue(marker, candidate) &&
-          hasSimilarHue(companion, candidate);
-        const deltaE = isValid ? calculateDeltaE(marker.lab, candidate.lab) : Infinity;
-        if (deltaE < nearestDeltaE) {
-          nearestMarker = candidate;
-          nearestDeltaE = deltaE;
-        }
-      }
-    }
-    if (nearestMarker) {
-      break;
+    const [nearestMatch] = tier
+      .flatMap(wholeStep => {
+        const stepMarkers = markersByLightness.get(
+          Math.round(marker.lab.l) + direction * wholeStep,
+        );
+        return stepMarkers
+          ? findNearestMarkers(getColorIndex(stepMarkers), marker.lab, 1, isValidStep)
+          : [];
+      })
+      .sort((first, second) => first.deltaE - second.deltaE);
+    if (nearestMatch) {
+      return nearestMatch.marker;
     }
   }
-  return nearestMarker;
+  return undefined;
 };

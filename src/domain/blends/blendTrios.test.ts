@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { catalog, createTestMarker, getMarker } from '../../../test/support/markers';
+import { runSteps } from '../../../test/support/steps';
 import { getInksByBrandId } from '../catalog/brandInks';
 import { convertLabToHex } from '../color/lab';
 import { calculateHueDistance, convertLchToLab } from '../color/lch';
 import { hasColor } from '../entities/marker';
-import { findBlendTrio, listBlendTrios } from './blendTrios';
+import { collectBlendTrios, findBlendTrio } from './blendTrios';
 
 const inksByBrandId = getInksByBrandId(catalog);
 const collectionArbitrary = fc.subarray(catalog.inks.filter(hasColor), {
@@ -21,7 +22,9 @@ function createRed(lightness) {
 }
 
 function listEstimates(markers) {
-  return listBlendTrios(markers, markers, inksByBrandId).filter(({ isEstimate }) => isEstimate);
+  return runSteps(collectBlendTrios(markers, markers, inksByBrandId)).filter(
+    ({ isEstimate }) => isEstimate,
+  );
 }
 
 test("prefers Copic's numbering to an estimate", () => {

@@ -97,18 +97,22 @@ function getTrioRank({ missingMarker, isEstimate }: BlendTrio): number {
   return (missingMarker ? 2 : 0) + (isEstimate ? 1 : 0);
 }
 
-/** Returns the distinct trios of `baseMarkers`: the maker's first, then estimates, then incomplete ones. */
-export function listBlendTrios(
+/**
+ * Returns the distinct trios of `baseMarkers`: the maker's first, then estimates, then incomplete ones.
+ * It yields after each marker, because hundreds of them take several frames.
+ */
+export function* collectBlendTrios(
   baseMarkers: readonly Marker[],
   usableMarkers: readonly Marker[],
   inksByBrandId: ReadonlyMap<string, readonly Marker[]>,
-): BlendTrio[] {
+): Generator<void, BlendTrio[]> {
   const triosByKey = new Map<string, BlendTrio>();
   for (const base of baseMarkers) {
     const trio = findBlendTrio(base, usableMarkers, inksByBrandId.get(base.brandId) ?? []);
     if (trio) {
       triosByKey.set(trio.markers.map(({ id }) => id).join(), trio);
     }
+    yield;
   }
   return [...triosByKey.values()].sort((first, second) => getTrioRank(first) - getTrioRank(second));
 }

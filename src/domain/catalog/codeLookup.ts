@@ -12,7 +12,7 @@ interface CodeIndex {
   keysByInitial: ReadonlyMap<string, readonly string[]>;
 }
 
-const getCodeIndex = memoizeByReference((catalog: Catalog): CodeIndex => {
+export const getCodeIndex = memoizeByReference((catalog: Catalog): CodeIndex => {
   const markersByCode = groupBy(catalog.markers, marker => normalizeCode(marker.code));
   const markersByAlias = new Map<string, Marker[]>();
   for (const marker of catalog.markers) {

@@ -19,7 +19,7 @@ export function splitWords(text: string): string[] {
 }
 
 /** The words of all ink names, grouped by their first character. */
-const getWordIndex = memoizeByReference((catalog: Catalog): Map<string, WordEntry[]> => {
+export const getWordIndex = memoizeByReference((catalog: Catalog): Map<string, WordEntry[]> => {
   const entriesByWord = new Map<string, WordEntry>();
   groupBy(catalog.inks, ink => ink.name).forEach((inks, name) => {
     for (const word of splitWords(name)) {

@@ -42,7 +42,10 @@ export function createCollection(catalog: Catalog, ownedMarkers: OwnedMarkersByI
     }
   }
   const ownedInks = [...ownedInksById.values()];
-  const unknownIds = [...ownedMarkers.keys()].filter(id => !catalog.markersById.has(id));
+  const hasUnknownIds = markers.length < ownedMarkers.size;
+  const unknownIds = hasUnknownIds
+    ? [...ownedMarkers.keys()].filter(id => !catalog.markersById.has(id))
+    : [];
   return {
     ownedCount: ownedMarkers.size,
     markers,

@@ -1,16 +1,12 @@
 import fc from 'fast-check';
 import { catalog, createTestMarker, getMarker } from '../../../test/support/markers';
+import { runSteps } from '../../../test/support/steps';
 import { calculateDeltaE } from '../color/deltaE';
 import { hasColor } from '../entities/marker';
 import { suggestPurchases } from './buyNext';
 
 function listSuggestions(rangeInks, usableMarkers) {
-  const steps = suggestPurchases(rangeInks, usableMarkers);
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
+  return runSteps(suggestPurchases(rangeInks, usableMarkers));
 }
 
 function sumNearestDeltaEs(rangeInks, markers) {

@@ -1,36 +1,52 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-type StepFactory<Value> = () => Generator<void, Value>;
+type Steps<Value> = Generator<void, Value>;
+
+interface Run<Value> {
+  steps: Steps<Value>;
+  /** Undefined until `steps` has finished. */
+  value?: Value;
+}
 
 /** Leaves part of a 60 Hz frame for touches and rendering. */
 const TIME_SLICE_MS = 10;
 
+function runTimeSlice<Value>(steps: Steps<Value>): Run<Value> {
+  const deadline = Date.now() + TIME_SLICE_MS;
+  let step = steps.next();
+  while (!step.done && Date.now() < deadline) {
+    step = steps.next();
+  }
+  return { steps, value: step.done ? step.value : undefined };
+}
+
 /**
  * Runs the generator from `createSteps` in time slices, and returns undefined until it has finished.
- * It starts again when the identity of `createSteps` changes.
+ * The first slice runs during render, so short work never shows a loading state.
  */
-export function useSteppedResult<Value>(createSteps: StepFactory<Value>): Value | undefined {
-  const [result, setResult] = useState<{ createSteps: StepFactory<Value>; value: Value }>();
+export function useSteppedResult<Value extends object>(
+  createSteps: () => Steps<Value>,
+): Value | undefined {
+  const firstRun = useMemo(() => runTimeSlice(createSteps()), [createSteps]);
+  const [finishedRun, setFinishedRun] = useState<Run<Value>>();
 
   useEffect(() => {
-    const steps = createSteps();
-    let timeoutId = setTimeout(runTimeSlice, 0);
+    if (firstRun.value) {
+      return undefined;
+    }
+    let timeoutId = setTimeout(continueRun, 0);
 
-    function runTimeSlice(): void {
-      const deadline = Date.now() + TIME_SLICE_MS;
-      let step = steps.next();
-      while (!step.done && Date.now() < deadline) {
-        step = steps.next();
-      }
-      if (step.done) {
-        setResult({ createSteps, value: step.value });
+    function continueRun(): void {
+      const run = runTimeSlice(firstRun.steps);
+      if (run.value) {
+        setFinishedRun(run);
       } else {
-        timeoutId = setTimeout(runTimeSlice, 0);
+        timeoutId = setTimeout(continueRun, 0);
       }
     }
 
     return () => clearTimeout(timeoutId);
-  }, [createSteps]);
+  }, [firstRun]);
 
-  return result?.createSteps === createSteps ? result.value : undefined;
+  return finishedRun?.steps === firstRun.steps ? finishedRun.value : firstRun.value;
 }

@@ -3,6 +3,7 @@ import { DefaultTheme, type InitialState, NavigationContainer } from '@react-nav
 import { type ReactElement, useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { usePrebuiltIndexes } from '../../hooks/usePrebuiltIndexes';
 import { useSettings } from '../../hooks/useSettings';
 import { useWidgetSync } from '../../hooks/useWidgetSync';
 import type { AppLinking } from '../../navigation/linking';
@@ -41,6 +42,7 @@ export function AppShell({ initialNavigationState, linking }: AppShellProps): Re
     [linking, onboardingDone],
   );
   useWidgetSync();
+  usePrebuiltIndexes();
 
   return (
     <NavigationContainer

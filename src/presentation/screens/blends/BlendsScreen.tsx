@@ -1,6 +1,6 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listBlendTrios } from '../../../domain/blends/blendTrios';
+import { collectBlendTrios } from '../../../domain/blends/blendTrios';
 import { getInksByBrandId } from '../../../domain/catalog/brandInks';
 import { sortMarkers } from '../../../domain/catalog/sortMarkers';
 import { groupBy } from '../../../domain/common/groupBy';
@@ -9,12 +9,14 @@ import { BlendTrioCard } from '../../components/blends/BlendTrioCard';
 import { Box } from '../../components/common/Box';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
+import { LoadingState } from '../../components/common/LoadingState';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackScreen } from '../../components/common/StackScreen';
 import { Text } from '../../components/common/Text';
 import { VirtualList } from '../../components/common/VirtualList';
 import { NoMarkersState } from '../../components/markers/NoMarkersState';
 import { useCatalog, useCollection } from '../../hooks/useCollection';
+import { useSteppedResult } from '../../hooks/useSteppedResult';
 
 export function BlendsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,15 +30,16 @@ export function BlendsScreen(): ReactElement {
   );
   const families = COLOR_FAMILIES.filter(family => markersByFamily.has(family));
   const selectedFamily = families.find(family => family === chosenFamily) ?? families[0];
-  const trios = useMemo(
+  const collectTrios = useCallback(
     () =>
-      listBlendTrios(
+      collectBlendTrios(
         sortMarkers(markersByFamily.get(selectedFamily) ?? [], 'hue'),
         usableMarkers,
         getInksByBrandId(catalog),
       ),
     [markersByFamily, selectedFamily, usableMarkers, catalog],
   );
+  const trios = useSteppedResult(collectTrios);
 
   return (
     <StackScreen title={t('tools.items.Blends.title')}>
@@ -51,11 +54,13 @@ export function BlendsScreen(): ReactElement {
           />
         ))}
       </ChipRow>
-      {trios.length === 0 ? (
+      {!trios && <LoadingState message={t('blends.loading')} />}
+      {trios?.length === 0 && (
         <ScrollContent>
           <NoMarkersState title={t('blends.empty.title')} message={t('blends.empty.message')} />
         </ScrollContent>
-      ) : (
+      )}
+      {trios && trios.length > 0 && (
         <VirtualList
           data={trios}
           scrollResetKey={selectedFamily}

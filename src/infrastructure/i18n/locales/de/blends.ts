@@ -14,4 +14,5 @@ export const blends: typeof english = {
     title: 'Hier gibt es noch keine Verläufe',
     message: 'Ein Verlauf braucht hellere und dunklere Marker in ähnlichem Farbton.',
   },
+  loading: 'Verläufe werden gesucht …',
 };

@@ -11,4 +11,5 @@ export const blends = {
     title: 'No blends here yet',
     message: 'A blend needs lighter and darker markers of a similar hue.',
   },
+  loading: 'Finding blends…',
 };

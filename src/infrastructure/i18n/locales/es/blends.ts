@@ -14,4 +14,5 @@ export const blends: typeof english = {
     title: 'Aún no hay degradados aquí',
     message: 'Un degradado necesita rotuladores claros y oscuros de un tono parecido.',
   },
+  loading: 'Buscando degradados…',
 };

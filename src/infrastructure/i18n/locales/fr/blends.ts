@@ -14,4 +14,5 @@ export const blends: typeof english = {
     title: 'Pas encore de dégradé ici',
     message: 'Un dégradé demande des marqueurs clairs et foncés d’une teinte voisine.',
   },
+  loading: 'Recherche des dégradés…',
 };

@@ -14,4 +14,5 @@ export const blends: typeof english = {
     title: 'Qui non ci sono ancora sfumature',
     message: 'Per una sfumatura servono pennarelli chiari e scuri di tonalità simile.',
   },
+  loading: 'Ricerca delle sfumature…',
 };

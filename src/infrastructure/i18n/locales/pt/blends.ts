@@ -13,4 +13,5 @@ export const blends: typeof english = {
     title: 'Ainda não há degradês aqui',
     message: 'Um degradê precisa de marcadores claros e escuros de matiz parecido.',
   },
+  loading: 'Buscando degradês…',
 };
