@@ -76,3 +76,11 @@ test('lists scenes without coverage when no marker is owned', async () => {
 
   expect(getButton(/Alpine lake/)).toHaveTextContent('Alpine lake');
 });
+
+test('opens a scene in the palette editor', async () => {
+  const { user } = await renderGallery();
+
+  await user.press(getButton(/Alpine lake/));
+
+  expect(getButton('Regenerate')).toBeOnTheScreen();
+});

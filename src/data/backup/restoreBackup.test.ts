@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { FAULT_MODES, injectFaults } from '../../../test/support/faultInjection';
 import { createOwnedMarker } from '../../../test/support/markers';
 import {
   createVersion1Services,
@@ -24,33 +25,11 @@ const NEW_ARCHIVE = zipSync({
   'photos/new.jpg': Uint8Array.of(1, 2, 3),
 });
 
-/** Returns services whose storage, file and zip operations reject when `isFailing(operationIndex)`. */
-function injectFaults(services, isFailing) {
-  let operationIndex = 0;
-  function wrapPort(port) {
-    return new Proxy(port, {
-      get: (target, name) =>
-        typeof target[name] === 'function'
-          ? (...inputs) =>
-              isFailing(operationIndex++)
-                ? Promise.reject(new Error('EIO'))
-                : target[name](...inputs)
-          : target[name],
-    });
-  }
-  return {
-    ...services,
-    storage: wrapPort(services.storage),
-    fileSystem: wrapPort(services.fileSystem),
-    zipArchive: wrapPort(services.zipArchive),
-  };
-}
-
 /** Runs a restore under faults, restarts, and returns what the device then holds. */
 async function restoreAndRestart(isFailing) {
   const services = createVersion1Services();
   const { repository, photoStore } = await openSession(services);
-  const faultyServices = injectFaults(services, isFailing);
+  const { faultyServices } = injectFaults(services, isFailing);
   services.fileSystem.putFile('/cache/backup.zip', NEW_ARCHIVE);
 
   async function runRestore() {
@@ -76,10 +55,7 @@ async function restoreAndRestart(isFailing) {
   };
 }
 
-test.each([
-  ['one operation fails', (operationIndex, faultIndex) => operationIndex === faultIndex],
-  ['the app is killed', (operationIndex, faultIndex) => operationIndex >= faultIndex],
-])('the data is wholly old or wholly new when %s at any point', async (_, isFailing) => {
+test.each(FAULT_MODES)('the data is wholly old or wholly new when $name', async ({ isFailing }) => {
   const countOperation = jest.fn(() => false);
   const expectedResults = {
     fulfilled: await restoreAndRestart(countOperation),
@@ -88,7 +64,7 @@ test.each([
   expect(expectedResults.fulfilled.userData).not.toEqual(expectedResults.rejected.userData);
 
   for (let faultIndex = 0; faultIndex < countOperation.mock.calls.length; faultIndex++) {
-    const result = await restoreAndRestart(operationIndex => isFailing(operationIndex, faultIndex));
+    const result = await restoreAndRestart(operation => isFailing(operation, faultIndex));
 
     expect(result).toEqual(expectedResults[result.status]);
   }

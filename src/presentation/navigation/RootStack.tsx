@@ -18,10 +18,13 @@ import { shoppingScreens } from './featureScreens/shoppingScreens';
 import { Stack } from './stack';
 import { TabsScreen } from './TabsScreen';
 
+// From iOS 26 a swipe anywhere goes back, which would compete with drags on a photo. The edge swipe remains.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export const RootStack = memo((): ReactElement => {
   const { onboardingDone } = useSettings();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {onboardingDone ? (
         <Stack.Screen name="Tabs" component={TabsScreen} />
       ) : (

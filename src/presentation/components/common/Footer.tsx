@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useOverlayStores } from '../../store/contexts';
@@ -11,10 +12,11 @@ interface FooterProps {
 /** The row of main actions at the bottom of a screen or sheet. The snackbar stays above it. */
 export function Footer({ children }: FooterProps): ReactElement {
   const { footerStore } = useOverlayStores();
+  const isFocused = useIsFocused();
   const [size, handleLayout] = useLayoutSize();
 
   useEffect(() => {
-    if (!size) {
+    if (!size || !isFocused) {
       return undefined;
     }
     footerStore.setState(({ footerSizes }) => ({ footerSizes: [...footerSizes, size] }));
@@ -22,7 +24,7 @@ export function Footer({ children }: FooterProps): ReactElement {
       footerStore.setState(({ footerSizes }) => ({
         footerSizes: footerSizes.filter(otherSize => otherSize !== size),
       }));
-  }, [footerStore, size]);
+  }, [footerStore, size, isFocused]);
 
   return (
     <ButtonRow onLayout={handleLayout} paddingHorizontal="l" paddingVertical="m">

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Box } from './Box';
 import { PaneContext } from './paneContext';
@@ -11,16 +12,23 @@ interface SplitViewProps {
 
 export function SplitView({ detail, children }: SplitViewProps): ReactElement {
   const isTablet = useIsTablet();
+  // A small tablet counts as a phone in portrait. Its detail is then hidden, so that typed text survives.
+  const [isDetailMounted, setIsDetailMounted] = useState(isTablet);
+  if (isTablet && !isDetailMounted) {
+    setIsDetailMounted(true);
+  }
   return (
     <Box flex={1} flexDirection="row" backgroundColor="background">
       <Box flex={1}>
         <PaneContext value={isTablet ? 'list' : undefined}>{children}</PaneContext>
       </Box>
-      {isTablet && (
-        <Box flex={1} borderLeftWidth={1} borderColor="divider">
+      {isDetailMounted && (
+        <Box style={!isTablet && styles.hidden} flex={1} borderLeftWidth={1} borderColor="divider">
           <PaneContext value="detail">{detail}</PaneContext>
         </Box>
       )}
     </Box>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

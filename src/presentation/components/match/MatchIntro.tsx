@@ -1,5 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
-import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -11,6 +9,7 @@ import { EmptyState } from '../common/EmptyState';
 import { PrivacyNote } from '../common/PrivacyNote';
 import { ScrollContent } from '../common/ScrollContent';
 import { ColorStrip } from '../markers/ColorStrip';
+import { PhotoSourceButtons } from '../photos/PhotoSourceButtons';
 
 interface MatchIntroProps {
   onPickPhoto: (source: PhotoSource) => void;
@@ -36,13 +35,7 @@ export function MatchIntro({ onPickPhoto, onOpenExample }: MatchIntroProps): Rea
         message={t('match.intro.message')}
         illustration={illustration}
       >
-        <Button icon={Camera} label={t('photos.takePhoto')} onPress={() => onPickPhoto('camera')} />
-        <Button
-          variant="secondary"
-          icon={ImageIcon}
-          label={t('photos.choosePhoto')}
-          onPress={() => onPickPhoto('gallery')}
-        />
+        <PhotoSourceButtons onSelect={onPickPhoto} />
         <Button variant="text" label={t('match.tryExample')} onPress={onOpenExample} />
       </EmptyState>
       <PrivacyNote message={t('match.intro.privacy')} />

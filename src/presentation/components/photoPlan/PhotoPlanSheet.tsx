@@ -32,7 +32,6 @@ export function PhotoPlanSheet({ photo, paperRgb, onClose }: PhotoPlanSheetProps
   }, [photo, paperRgb]);
 
   function openEasel(markerIds: string[]): void {
-    onClose();
     navigation.navigate('Easel', { markerIds });
   }
 

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { clamp } from '../../../domain/common/clamp';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { type Size, useLayoutSize } from '../../hooks/useLayoutSize';
 import { useAppTheme } from '../../theme/theme';
 import { Box } from '../common/Box';
+import { PaneContext } from '../common/paneContext';
 
 interface PhotoLayoutProps {
   /** Fills the photo area, which does not scroll. */
@@ -26,7 +27,9 @@ export function PhotoLayout({
   children,
 }: PhotoLayoutProps): ReactElement {
   const { spacing } = useAppTheme();
-  const isLandscape = useIsLandscape();
+  const pane = useContext(PaneContext);
+  // A pane is taller than it is wide in either orientation.
+  const isLandscape = useIsLandscape() && pane === undefined;
   const [size, handleLayout] = useLayoutSize();
   const portraitHeight =
     size &&

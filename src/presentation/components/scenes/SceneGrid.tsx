@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isEveryColorDry } from '../../../domain/collection/collection';
 import type { Scene } from '../../../domain/entities/scene';
+import { canBuildPalettes } from '../../../domain/palettes/paletteRules';
 import { useCollection } from '../../hooks/useCollection';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -15,7 +16,6 @@ interface SceneGridProps {
   scrollResetKey: string;
 }
 
-const MIN_USABLE_MARKER_COUNT = 3;
 const MIN_PHONE_CARD_WIDTH = 136;
 const MIN_TABLET_CARD_WIDTH = 210;
 
@@ -25,7 +25,7 @@ export function SceneGrid({ scenes, scrollResetKey }: SceneGridProps): ReactElem
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
   const collection = useCollection();
-  const hasEnoughMarkers = collection.usableMarkers.length >= MIN_USABLE_MARKER_COUNT;
+  const hasEnoughMarkers = canBuildPalettes(collection.usableMarkers);
   const sections = useMemo(() => [{ items: scenes }], [scenes]);
 
   const openScene = useCallback(
@@ -37,7 +37,7 @@ export function SceneGrid({ scenes, scrollResetKey }: SceneGridProps): ReactElem
   const addMarkersPrompt = (
     <Box paddingBottom="m">
       <Notice
-        title={t('scenes.noMarkers.title')}
+        title={t('palettes.notes.tooFewMarkers')}
         message={t(isEveryColorDry(collection) ? 'markers.allDry' : 'scenes.noMarkers.message')}
         action={{ label: t('markers.addMarkers'), onPress: () => navigation.navigate('Brands') }}
       />

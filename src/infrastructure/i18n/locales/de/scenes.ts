@@ -197,7 +197,6 @@ export const scenes: typeof english = {
   categoryHint: 'In dieser Kategorie passt keine Szene zu deiner Suche.',
   coverage: '{{coveredCount}} von {{targetCount}} Farben',
   noMarkers: {
-    title: 'Füge Marker hinzu, um Paletten zu erstellen',
     message: 'Ab drei nutzbaren Markern erscheint jede Szene in deinen Farben.',
   },
   allCategories: 'Alle',

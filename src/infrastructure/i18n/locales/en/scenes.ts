@@ -195,7 +195,6 @@ export const scenes = {
   categoryHint: 'No scene in this category matches your search.',
   coverage: '{{coveredCount}} of {{targetCount}} colours',
   noMarkers: {
-    title: 'Add markers to build palettes',
     message: 'With three or more usable markers, every scene appears in your own colours.',
   },
   allCategories: 'All',

@@ -197,7 +197,6 @@ export const scenes: typeof english = {
   categoryHint: 'Ninguna escena de esta categoría coincide con tu búsqueda.',
   coverage: '{{coveredCount}} de {{targetCount}} colores',
   noMarkers: {
-    title: 'Añade rotuladores para crear paletas',
     message: 'Con tres o más rotuladores utilizables, cada escena aparece en tus colores.',
   },
   allCategories: 'Todas',

@@ -197,7 +197,6 @@ export const scenes: typeof english = {
   categoryHint: 'Aucune scène de cette catégorie ne correspond à votre recherche.',
   coverage: 'Couleurs : {{coveredCount}} sur {{targetCount}}',
   noMarkers: {
-    title: 'Ajoutez des marqueurs pour créer des palettes',
     message: 'Dès trois marqueurs utilisables, chaque scène s’affiche dans vos couleurs.',
   },
   allCategories: 'Toutes',

@@ -197,7 +197,6 @@ export const scenes: typeof english = {
   categoryHint: 'Nessuna scena di questa categoria corrisponde alla tua ricerca.',
   coverage: '{{coveredCount}} di {{targetCount}} colori',
   noMarkers: {
-    title: 'Aggiungi pennarelli per creare palette',
     message: 'Con almeno tre pennarelli utilizzabili, ogni scena appare nei tuoi colori.',
   },
   allCategories: 'Tutte',

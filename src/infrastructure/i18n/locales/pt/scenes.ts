@@ -197,7 +197,6 @@ export const scenes: typeof english = {
   categoryHint: 'Nenhuma cena desta categoria corresponde à sua busca.',
   coverage: '{{coveredCount}} de {{targetCount}} cores',
   noMarkers: {
-    title: 'Adicione marcadores para criar paletas',
     message: 'Com três ou mais marcadores utilizáveis, cada cena aparece nas suas cores.',
   },
   allCategories: 'Todas',
