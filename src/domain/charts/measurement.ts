@@ -16,16 +16,28 @@ const EMPTY_MAX_DELTA_E = 1.5;
 const PAPER_NOISE_MAX_DELTA_E = 4;
 /** About twice the median difference between a maker's chart and its scanned ink. */
 const PLAUSIBLE_MAX_DELTA_E = 15;
-const PAPER_LAB = convertHexToLab('#FFFFFF');
+const PAPER_HEX = '#FFFFFF';
+
+function calculateHexDeltaE(firstHex: string, secondHex: string): number {
+  return calculateDeltaE(convertHexToLab(firstHex), convertHexToLab(secondHex));
+}
 
 /** Judges the paper-corrected colour `hex` as a replacement for `referenceHex`. */
 export function assessMeasurement(hex: string, referenceHex: string): Measurement {
-  const lab = convertHexToLab(hex);
-  const deltaE = calculateDeltaE(convertHexToLab(referenceHex), lab);
-  const paperDeltaE = calculateDeltaE(PAPER_LAB, lab);
-  const isNoisyPaper = paperDeltaE <= PAPER_NOISE_MAX_DELTA_E && paperDeltaE < deltaE;
-  if (paperDeltaE <= EMPTY_MAX_DELTA_E || isNoisyPaper) {
+  const deltaE = calculateHexDeltaE(referenceHex, hex);
+  if (calculateHexDeltaE(PAPER_HEX, hex) <= EMPTY_MAX_DELTA_E) {
     return { hex, deltaE, status: 'empty' };
   }
   return { hex, deltaE, status: deltaE <= PLAUSIBLE_MAX_DELTA_E ? 'plausible' : 'largeChange' };
+}
+
+/**
+ * Unlike a swatch that the user has tapped, a chart box may hold no ink at all. So an off-white box
+ * also counts as empty, unless it is nearer to its marker's colour than to the paper.
+ */
+export function isEmptyBox({ hex, deltaE, status }: Measurement): boolean {
+  return (
+    status === 'empty' ||
+    calculateHexDeltaE(PAPER_HEX, hex) < Math.min(deltaE, PAPER_NOISE_MAX_DELTA_E)
+  );
 }

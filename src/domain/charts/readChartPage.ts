@@ -6,7 +6,7 @@ import type { Catalog } from '../entities/catalog';
 import { hasColor, type Marker } from '../entities/marker';
 import type { Point, Rectangle } from './homography';
 import { calculateInlierMean, calculateMeanRgb, isColorSimilar } from './inlierMean';
-import { assessMeasurement, type Measurement } from './measurement';
+import { assessMeasurement, isEmptyBox, type Measurement } from './measurement';
 import type { AlignedPage } from './pageAlignment';
 import { GUTTER_WIDTH } from './pageGeometry';
 import { readPixelAt } from './pixelAccess';
@@ -98,7 +98,7 @@ export function readChartPage(image: PixelImage, page: AlignedPage, catalog: Cat
       continue;
     }
     const measurement = assessMeasurement(result.hex, marker.hex);
-    if (measurement.status === 'empty') {
+    if (isEmptyBox(measurement)) {
       skippedMarkers.empty.push(marker);
     } else {
       readings.push({ ...measurement, marker });

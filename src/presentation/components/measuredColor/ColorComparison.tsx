@@ -22,7 +22,7 @@ export function ColorComparison({ marker, measuredHex }: ColorComparisonProps): 
   ];
 
   return (
-    <Box flexGrow={1} flexDirection="row">
+    <Box flexDirection="row">
       {halves.map(({ label, hex }) => (
         <Swatch
           key={label}
@@ -30,7 +30,7 @@ export function ColorComparison({ marker, measuredHex }: ColorComparisonProps): 
           color={{ hex }}
           hasOutline={false}
           flex={1}
-          minHeight={72}
+          minHeight={84}
           padding="m"
         >
           <SwatchText backgroundHex={hex} variant="code">

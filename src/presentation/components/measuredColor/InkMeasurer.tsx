@@ -63,7 +63,7 @@ export function InkMeasurer({ marker, photo }: InkMeasurerProps): ReactElement {
     <PhotoLayout photo={sampler} imageSize={photo.pixels}>
       <ScrollContent gap="m" paddingBottom="none">
         {inkHex && (
-          <Card flexGrow={1}>
+          <Card>
             <ColorComparison marker={marker} measuredHex={inkHex} />
           </Card>
         )}

@@ -65,7 +65,7 @@ export const charts: typeof english = {
       offMarks:
         'Nahe an einem Eckpunkt rastet der Ring ein. Falls nicht, fotografiere näher und schärfer.',
       unknownPage:
-        'Die Ringe gehören auf die Eckpunkte, die Seite muss flach liegen und beide Balkenreihen zeigen. Eine Karte von einem anderen Handy braucht dessen Backup.',
+        'Prüfe, ob die Ringe auf den Eckpunkten liegen, oder fotografiere die flache Seite näher. Eine Karte von einem anderen Gerät braucht dessen Backup.',
     },
   },
   review: {

@@ -68,7 +68,7 @@ export const charts: typeof english = {
       offMarks:
         'El anillo encaja al soltarlo cerca del punto de una esquina. Si no lo hace, toma una foto más cercana y nítida.',
       unknownPage:
-        'Los anillos van en los puntos de las esquinas, con la página plana y las dos filas de barras a la vista. Una carta de otro teléfono necesita su copia de seguridad.',
+        'Comprueba que los anillos están en los puntos de las esquinas, o fotografía la página plana más de cerca. Una carta de otro teléfono necesita su copia de seguridad.',
     },
   },
   review: {

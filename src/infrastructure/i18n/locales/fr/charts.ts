@@ -68,7 +68,7 @@ export const charts: typeof english = {
       offMarks:
         'L’anneau s’accroche si vous le lâchez près d’un point. Sinon, prenez une photo plus proche et plus nette.',
       unknownPage:
-        'Les anneaux vont sur les points des coins, la page à plat et les deux rangées de barres visibles. Un nuancier d’un autre téléphone nécessite sa sauvegarde.',
+        'Vérifiez que les anneaux sont sur les points des coins, ou photographiez la page à plat de plus près. Un nuancier d’un autre téléphone nécessite sa sauvegarde.',
     },
   },
   review: {

@@ -68,7 +68,7 @@ export const charts: typeof english = {
       offMarks:
         'L’anello si aggancia se lo lasci vicino a un punto. Altrimenti scatta una foto più vicina e nitida.',
       unknownPage:
-        'Gli anelli vanno sui punti agli angoli, con la pagina piana e le due file di barre in vista. Per una cartella di un altro telefono serve il suo backup.',
+        'Controlla che gli anelli siano sui punti agli angoli, o fotografa la pagina distesa più da vicino. Per una cartella di un altro telefono serve il suo backup.',
     },
   },
   review: {

@@ -68,7 +68,7 @@ export const charts: typeof english = {
       offMarks:
         'O anel encaixa ao soltar perto do ponto de um canto. Se não encaixar, tire uma foto mais próxima e nítida.',
       unknownPage:
-        'Os anéis ficam nos pontos dos cantos, com a página plana e as duas fileiras de barras à vista. Uma cartela de outro celular precisa do backup dele.',
+        'Confira se os anéis estão nos pontos dos cantos ou fotografe a página plana mais de perto. Uma cartela de outro celular precisa do backup dele.',
     },
   },
   review: {
