@@ -39,6 +39,8 @@ module.exports = {
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
+    // index.js is not type-checked, so its relative imports are checked here.
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     'import/order': [
       'error',
       { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },

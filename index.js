@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { App } from './src/App';
 import { deviceServices } from './src/infrastructure/device/deviceServices';
-import { registerWidgetTask } from './src/infrastructure/widget/widget';
+import { registerWidgetTask } from './src/infrastructure/widget/androidWidget';
 import { createLinking } from './src/presentation/navigation/linking';
 
 function PhoneApp() {
