@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
@@ -10,18 +11,29 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** A 'menu' chip opens a sheet, a 'checkbox' toggles, and a 'radio' is one choice of several. */
-  kind: 'menu' | 'checkbox' | 'radio';
+  /** An 'action' chip acts at once, a 'menu' opens a sheet, a 'checkbox' toggles, and a 'radio' is one choice of several. */
+  kind: 'action' | 'menu' | 'checkbox' | 'radio';
+  icon?: LucideIcon;
   isSelected?: boolean;
+  isDisabled?: boolean;
 }
 
-export function Chip({ label, onPress, kind, isSelected = false }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  kind,
+  icon,
+  isSelected = false,
+  isDisabled,
+}: ChipProps): ReactElement {
   const color = isSelected ? 'accentText' : 'textMuted';
+  const isButton = kind === 'action' || kind === 'menu';
   return (
     <Touchable
-      role={kind === 'menu' ? 'button' : kind}
-      aria-checked={kind === 'menu' ? undefined : isSelected}
+      role={isButton ? 'button' : kind}
+      aria-checked={isButton ? undefined : isSelected}
       onPress={() => onPress()}
+      disabled={isDisabled}
       minHeight={MIN_TARGET_SIZE}
       maxWidth="100%"
       justifyContent="center"
@@ -39,6 +51,7 @@ export function Chip({ label, onPress, kind, isSelected = false }: ChipProps): R
         borderColor={isSelected ? 'accent' : 'outline'}
         backgroundColor={isSelected ? 'accentSurface' : 'transparent'}
       >
+        {icon && <Icon icon={icon} size={14} color="accentText" />}
         <Text variant="label" color={color} numberOfLines={1} flexShrink={1}>
           {label}
         </Text>
