@@ -81,7 +81,9 @@ test('keeps the key out of a backup', async () => {
 
   await user.press(getButton(/^Copy .*as text/));
 
-  expect(await services.clipboard.readText()).not.toContain(API_KEY);
+  const backupText = await services.clipboard.readText();
+  expect(backupText).toContain('aiProvider');
+  expect(backupText).not.toContain(API_KEY);
 });
 
 test('has no key for the other provider', async () => {

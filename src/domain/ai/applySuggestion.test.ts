@@ -7,6 +7,7 @@ import {
   generatedPaletteArbitrary,
   STARTER_MARKER_IDS,
 } from '../../../test/support/palettes';
+import { applyScene } from '../palettes/createPalette';
 import { listMarkers } from '../palettes/paletteColors';
 import { applySuggestion } from './applySuggestion';
 
@@ -49,6 +50,12 @@ test('replaces the source of a photo palette', () => {
     source: 'ai',
     photoLabSets: undefined,
   });
+});
+
+test('stops being the source once a scene rebuilds the palette', () => {
+  const palette = applySuggestion(createSavedPalette(['R29']), HEXES, STARTER_CONTEXT);
+
+  expect(applyScene(palette, STARTER_CONTEXT.scenes[0].id, STARTER_CONTEXT).source).toBe('scene');
 });
 
 test('uses only usable markers for any suggestion', () => {

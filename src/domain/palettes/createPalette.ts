@@ -66,7 +66,11 @@ export function applyScheme(
 
   function buildScheme(colorCount: number): Palette {
     const targets = convertLabsToTargets(createSchemeTargets(base, scheme, colorCount));
-    return applyTargets({ ...palette, scheme, baseMarkerId: base.id, colors }, targets, context);
+    return applyTargets(
+      { ...palette, source: 'scheme', scheme, baseMarkerId: base.id, colors },
+      targets,
+      context,
+    );
   }
 
   if (palette.colors.length > SCHEME_COLOR_COUNTS[0]) {
@@ -81,7 +85,11 @@ export function applyScheme(
 
 /** Rebuilds `palette` from a scene. Locked colours stay. */
 export function applyScene(palette: Palette, sceneId: string, context: PaletteContext): Palette {
-  return applyTargets({ ...palette, sceneId }, getSceneTargets(sceneId, context), context);
+  return applyTargets(
+    { ...palette, source: 'scene', sceneId },
+    getSceneTargets(sceneId, context),
+    context,
+  );
 }
 
 export function createPalette(

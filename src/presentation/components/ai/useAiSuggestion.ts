@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { requestSuggestion } from '../../../data/ai/requestSuggestion';
 import type { AiFailure } from '../../../domain/ai/aiError';
 import { type AiPayload, createAiPayload } from '../../../domain/ai/aiPayload';
@@ -18,18 +19,24 @@ export interface SuggestionRequest {
 
 export interface AiSuggestion {
   request?: SuggestionRequest;
+  /** False when no colour could change. The editor's notice gives the reason. */
+  canStartRequest: boolean;
   startRequest(): void;
   /** Cancels a pending request, or dismisses a failed one. */
   closeRequest(): void;
 }
 
 /** The reply is applied to the palette as it was at the start, so block editing while `request` is set. */
-export function useAiSuggestion({ palette, applyEdit }: PaletteEditorState): AiSuggestion {
+export function useAiSuggestion({
+  palette,
+  regenerationBlocker,
+  applyEdit,
+}: PaletteEditorState): AiSuggestion {
   const { t } = useTranslation();
   const services = useServices();
   const settings = useSettings();
   const context = usePaletteContext();
-  const { showMessage, dismissMessage } = useSnackbar();
+  const { dismissMessage } = useSnackbar();
   const [request, setRequest] = useState<SuggestionRequest>();
   const controller = useRef<AbortController>(undefined);
 
@@ -47,7 +54,7 @@ export function useAiSuggestion({ palette, applyEdit }: PaletteEditorState): AiS
     if (result.status === 'suggested') {
       setRequest(undefined);
       applyEdit(applySuggestion(palette, result.hexes, context));
-      showMessage(t('ai.suggestion.applied'));
+      AccessibilityInfo.announceForAccessibility(t('ai.suggestion.applied'));
     } else if (result.status === 'failed') {
       setRequest({ payload, failure: result.failure });
     }
@@ -58,5 +65,5 @@ export function useAiSuggestion({ palette, applyEdit }: PaletteEditorState): AiS
     setRequest(undefined);
   }
 
-  return { request, startRequest, closeRequest };
+  return { request, canStartRequest: !regenerationBlocker, startRequest, closeRequest };
 }

@@ -8,6 +8,9 @@ import type { Palette } from '../../../domain/entities/palette';
 import { useCatalog } from '../../hooks/useCollection';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { AiSuggestionChip } from '../ai/AiSuggestionChip';
+import { AiSuggestionSheet } from '../ai/AiSuggestionSheet';
+import { useAiSuggestion } from '../ai/useAiSuggestion';
 import { Box } from '../common/Box';
 import { ChipGroup } from '../common/ChipGroup';
 import { ChipRow } from '../common/ChipRow';
@@ -35,6 +38,7 @@ const SIDE_PANEL_WIDTH = 330;
 export function PaletteEditor({ palette }: PaletteEditorProps): ReactElement {
   const { t } = useTranslation();
   const editor = usePaletteEditor(palette);
+  const aiSuggestion = useAiSuggestion(editor);
   const name = getPaletteName(t, palette, useCatalog());
   const shareActions = useShareActions({ ...palette, name });
   const { renamePalette } = usePaletteActions();
@@ -63,7 +67,10 @@ export function PaletteEditor({ palette }: PaletteEditorProps): ReactElement {
     </>
   );
   const chips = (
-    <EditorChips editor={editor} visionMode={visionMode} onChangeVisionMode={setVisionMode} />
+    <>
+      <AiSuggestionChip suggestion={aiSuggestion} />
+      <EditorChips editor={editor} visionMode={visionMode} onChangeVisionMode={setVisionMode} />
+    </>
   );
   const footer = (
     <EditorFooter
@@ -96,6 +103,7 @@ export function PaletteEditor({ palette }: PaletteEditorProps): ReactElement {
           </>
         )}
       </Box>
+      <AiSuggestionSheet suggestion={aiSuggestion} />
       {nameAction && (
         <PaletteNameSheet
           title={t(`palettes.${nameAction}`)}

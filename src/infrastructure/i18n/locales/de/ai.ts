@@ -89,7 +89,7 @@ export const ai: typeof english = {
     pendingOnDevice: 'Farben werden auf diesem Gerät gewählt …',
     applied: 'KI-Vorschlag an deine Marker angepasst',
     unchanged: 'Deine Palette bleibt unverändert.',
-    enterKey: 'Schlüssel eingeben',
+    enterKey: 'Jetzt eingeben',
     openSettings: 'Einstellungen',
   },
   failures: {
