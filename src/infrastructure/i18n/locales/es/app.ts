@@ -10,11 +10,11 @@ export const app: typeof english = {
   },
   writeFailed: {
     title: 'Tus últimos cambios aún no se han guardado',
-    message: 'Libera espacio y reinténtalo antes de cerrar la app.',
+    message: 'Libera espacio e inténtalo de nuevo antes de cerrar la app.',
   },
   readFailed: {
     title: 'No se pudieron abrir tus datos',
-    message: 'No se ha cambiado ni borrado nada. Reinténtalo o reinicia el dispositivo.',
+    message: 'No se ha cambiado ni borrado nada. Inténtalo de nuevo o reinicia el dispositivo.',
   },
   newerVersion: {
     title: 'Actualiza Nibwise',

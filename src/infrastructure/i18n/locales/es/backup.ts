@@ -76,13 +76,14 @@ export const backup: typeof english = {
       'Esta copia se hizo con una versión más reciente de Nibwise. Actualiza la app para restaurarla.',
     unsafePath:
       'Esta copia apunta a un archivo fuera de su carpeta de fotos, así que no es seguro abrirla.',
-    archiveTooLarge: 'Una copia puede ocupar 4 GB como máximo.',
+    archiveTooLarge: 'Una copia puede ocupar 4 GB como máximo.',
     tooManyEntries: 'Una copia puede tener 20.000 archivos como máximo.',
-    documentTooLarge: 'Una copia puede tener 20 MB de datos como máximo, sin contar las fotos.',
+    documentTooLarge: 'Una copia puede tener 20 MB de datos como máximo, sin contar las fotos.',
     insufficientSpace:
-      'No hay espacio suficiente en este dispositivo. Libera espacio y reinténtalo.',
+      'No hay espacio suficiente en este dispositivo. Libera espacio e inténtalo de nuevo.',
     clipboardTooSmall: 'Tus datos no caben en el portapapeles. Guarda la copia en un zip.',
-    unexpected: 'No se pudo leer o escribir un archivo. Revisa el espacio libre y reinténtalo.',
+    unexpected:
+      'No se pudo leer o escribir un archivo. Revisa el espacio libre e inténtalo de nuevo.',
   },
   erase: {
     row: 'Borrar todos los datos',

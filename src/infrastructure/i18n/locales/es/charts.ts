@@ -1,7 +1,7 @@
 import type { charts as english } from '../en/charts';
 
 export const charts: typeof english = {
-  title: 'Carta de muestras',
+  title: 'Carta de colores',
   chartNumber: 'Carta {{number}}',
   pageNumber: 'Página {{number}} de {{total}}',
   pageCount_one: '{{count}} página',
@@ -37,7 +37,7 @@ export const charts: typeof english = {
   sheet: {
     footer: 'Nibwise · {{page}}',
     instruction:
-      'Rellena cada casilla y deja los huecos en blanco. Con la tinta seca, fotografía la página en Nibwise con los cuatro puntos.',
+      'Rellena cada casilla sin salirte. Con la tinta seca, fotografía la página en Nibwise con los cuatro puntos a la vista.',
   },
   reader: {
     title: 'Leer una carta',
@@ -66,9 +66,9 @@ export const charts: typeof english = {
       aligned:
         'Página reconocida. Comprueba que la cuadrícula coincide con las casillas y arrastra un anillo para corregirla.',
       offMarks:
-        'El anillo encaja al soltarlo cerca del punto de una esquina. Si no lo hace, toma una foto más cercana y nítida.',
+        'El anillo encaja al soltarlo cerca del punto de una esquina. Si no lo hace, haz una foto más cercana y nítida.',
       unknownPage:
-        'Comprueba que los anillos están en los puntos de las esquinas, o fotografía la página plana más de cerca. Una carta de otro teléfono necesita su copia de seguridad.',
+        'Comprueba que los anillos están en los puntos de las esquinas, o fotografía la página plana más de cerca. Una carta de otro dispositivo solo se lee si restauras su copia de seguridad.',
     },
   },
   review: {
@@ -79,9 +79,9 @@ export const charts: typeof english = {
     skipReasons: {
       empty: 'Sin colorear, o tinta demasiado clara para distinguirla del papel.',
       clipped:
-        'Ahí el papel está sobreexpuesto. Toma una foto más oscura, sin flash ni filtro de escáner.',
-      tooDark: 'Ahí el papel está demasiado oscuro. Toma una foto con más luz.',
-      uneven: 'Ahí una sombra o una mancha cubre el papel. Toma una foto con luz uniforme.',
+        'Ahí el papel está sobreexpuesto. Haz una foto más oscura, sin flash ni filtro de escáner.',
+      tooDark: 'Ahí el papel está demasiado oscuro. Haz una foto con más luz.',
+      uneven: 'Ahí una sombra o una mancha cubre el papel. Haz una foto con luz uniforme.',
     },
     largeChanges_one: '{{count}} cambio grande',
     largeChanges_other: '{{count}} cambios grandes',

@@ -7,7 +7,7 @@ export const colorMap: typeof english = {
   noMarkers: 'Añade tus rotuladores para ver qué colores te faltan.',
   gap: 'hueco',
   gapHint: 'Cualquiera de estos rotuladores llenaría este hueco.',
-  toBuy: 'Para comprar de {{brand}}',
+  toBuy: 'Opciones de compra de {{brand}}',
   hues: {
     red: 'Rojo',
     orange: 'Naranja',

@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Por código',
     lightness: 'Por luminosidad',
   },
-  showCount_one: 'Mostrar {{count}} rotulador',
-  showCount_other: 'Mostrar {{count}} rotuladores',
+  showCount_one: 'Mostrar {{count}}',
+  showCount_other: 'Mostrar {{count}}',
   empty: {
     title: 'Aún no tienes rotuladores: añade algunos',
     message: 'Elige un set entero con unos toques o marca los rotuladores uno por uno.',

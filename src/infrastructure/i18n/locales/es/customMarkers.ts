@@ -7,7 +7,7 @@ export const customMarkers: typeof english = {
   noColor: 'Aún sin color',
   brandHint: 'Cualquier marca, esté o no en el catálogo',
   code: 'Código',
-  codeHint: 'Tal como figura en el tapón',
+  codeHint: 'Tal como figura en el capuchón',
   name: 'Nombre',
   nameHint: 'Opcional',
   hex: 'Color (hex)',

@@ -37,7 +37,7 @@ export const diary: typeof english = {
   hours: {
     label: 'Horas dedicadas',
     value: '{{hours}} h',
-    hint: 'Opcional. Una hora y media es {{example}}.',
+    hint: 'Opcional. Una hora y media se escribe {{example}}.',
     malformed: 'Escribe un número como 2 o {{example}}, con dos decimales como máximo',
     tooLarge: 'Escribe {{limit}} horas como máximo',
   },
@@ -52,7 +52,7 @@ export const diary: typeof english = {
     position: 'Foto {{number}} de {{total}}',
     cover: 'Portada',
     setCover: 'Usar como portada',
-    privacy: 'Tus fotos se quedan en tu teléfono',
+    privacy: 'Tus fotos se quedan en tu dispositivo',
     limit: 'Una entrada admite hasta {{limit}} fotos. Quita una para añadir otra.',
     openHint: 'Abre la foto a pantalla completa',
     previous: 'Foto anterior',

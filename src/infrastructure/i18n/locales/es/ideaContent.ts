@@ -6,7 +6,7 @@ export const ideaContent: typeof english = {
     summary:
       'Las rayas salen donde la tinta húmeda toca la seca. Mantén el borde húmedo y desaparecen.',
     steps: [
-      'Dibuja un cuadrado de 4 cm y pon otra hoja debajo de la página.',
+      'Dibuja un cuadrado de 4 cm y pon otra hoja debajo de la página.',
       'Empieza en una esquina y colorea con pequeños círculos superpuestos.',
       'Avanza siempre por el borde húmedo. No perfiles antes la forma.',
       'Deja secar y da una segunda capa si quedan manchas.',
@@ -32,11 +32,11 @@ export const ideaContent: typeof english = {
     ],
   },
   flicking: {
-    title: 'Trazo en latigazo',
+    title: 'Trazo rápido (flicking)',
     summary: 'Un trazo rápido que nace grueso y acaba en punta, para hierba, pelaje y pestañas.',
     steps: [
       'Apoya la punta de pincel y deslízala mientras la levantas del papel.',
-      'Lanza hacia arriba una fila de briznas claras, variando el largo y la inclinación.',
+      'Traza hacia arriba una fila de briznas claras, variando el largo y la inclinación.',
       'Deja secar y añade trazos más cortos con el tono medio.',
       'Termina con unos trazos oscuros en la base.',
     ],
@@ -45,8 +45,8 @@ export const ideaContent: typeof english = {
     title: 'Entrelaza dos colores',
     summary: 'Une dos colores muy distintos entrelazando el final de sus trazos.',
     steps: [
-      'Lanza trazos del color claro desde un extremo de la franja hasta pasar la mitad.',
-      'Gira la hoja y lanza el color oscuro desde el otro extremo.',
+      'Da trazos rápidos con el color claro desde un extremo de la franja hasta pasar la mitad.',
+      'Gira la hoja y haz lo mismo con el color oscuro desde el otro extremo.',
       'Repite con poca presión hasta que las puntas se fundan y acaba con el color claro.',
     ],
   },
@@ -55,7 +55,7 @@ export const ideaContent: typeof english = {
     summary: 'El brillo, la sombra propia y la luz reflejada convierten un círculo en una bola.',
     steps: [
       'Rellena un círculo con el tono más claro y deja un punto blanco arriba a la izquierda.',
-      'Curva los dos tonos siguientes por la parte inferior derecha.',
+      'Aplica los dos tonos siguientes en curva por la parte inferior derecha.',
       'Añade una media luna del más oscuro sin llegar al borde, para conservar la luz reflejada.',
       'Funde de oscuro a claro con la tinta aún húmeda.',
     ],
@@ -85,7 +85,7 @@ export const ideaContent: typeof english = {
     summary: 'Haz que un color pálido se pierda en el papel, para cielos, vapor y objetos blancos.',
     steps: [
       'Humedece con el mezclador incoloro el extremo que quedará blanco.',
-      'Lanza trazos del color más pálido desde el otro extremo hacia la zona húmeda.',
+      'Da trazos rápidos con el color más pálido desde el otro extremo hacia la zona húmeda.',
       'Intensifica el inicio con el segundo color y suavízalo con el primero.',
       'Pasa el mezclador desde el blanco hacia el color.',
     ],
@@ -111,10 +111,10 @@ export const ideaContent: typeof english = {
     ],
   },
   stippling: {
-    title: 'Punteado',
+    title: 'Puntillismo',
     summary: 'Crea un sombreado suave y granulado solo con puntos.',
     steps: [
-      'Con el rotulador más claro en vertical, puntea toda la forma, menos cerca de la luz.',
+      'Con el rotulador más claro en vertical, puntea toda la forma y espacia los puntos hacia la luz.',
       'Puntea la mitad en sombra con el tono medio.',
       'Junta los puntos más oscuros en el borde en sombra. Da toques breves: la tinta se extiende mientras apoyas la punta.',
     ],
@@ -134,7 +134,7 @@ export const ideaContent: typeof english = {
     summary: 'Traza desde ambos extremos y deja que el hueco sea el brillo.',
     steps: [
       'Marca a lápiz una banda curva para el brillo y cubre el pelo con el tono más claro.',
-      'Lanza trazos del tono medio desde las raíces y las puntas hacia la banda.',
+      'Da trazos rápidos con el tono medio desde las raíces y las puntas hacia la banda.',
       'Añade trazos más cortos y oscuros en la raya y tras el cuello.',
       'Cruza el brillo con algunos cabellos sueltos, sin fundirlos.',
     ],
@@ -153,7 +153,7 @@ export const ideaContent: typeof english = {
     title: 'Metal pulido',
     summary: 'El brillo nace de poner el tono más oscuro justo al lado del blanco.',
     steps: [
-      'Dibuja una lata y baja franjas de gris claro con la punta biselada, dejando una en blanco.',
+      'Dibuja una lata y traza franjas verticales de gris claro con la punta biselada, dejando una en blanco.',
       'Añade franjas más estrechas de gris medio y deja secar.',
       'Pasa el gris más oscuro junto a la franja blanca y por el borde opuesto.',
       'Resalta el canto con un bolígrafo de gel blanco.',
@@ -183,7 +183,7 @@ export const ideaContent: typeof english = {
     summary: 'Da a cada pliegue un borde suave y otro duro.',
     steps: [
       'Dibuja una tela colgada con pliegues en abanico y rellénala con el tono más claro.',
-      'Baja una cuña larga del tono medio por cada pliegue.',
+      'Traza una cuña alargada del tono medio a lo largo de cada pliegue.',
       'Suaviza solo un lado de cada cuña con el rotulador más claro.',
       'En seco, añade una línea fina y oscura en lo más hondo.',
     ],
@@ -213,7 +213,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Haz una muestra de los tres y de cada pareja superpuesta.',
       'Ordénalos en claro, medio y oscuro.',
-      'Dibuja el objeto más cercano de tu mesa según su luz, sin pensar en sus colores reales.',
+      'Dibuja el objeto más cercano de tu mesa guiándote por sus luces y sombras, no por sus colores reales.',
     ],
   },
   monochrome: {
@@ -250,7 +250,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Dibuja tres rodajas solapadas y divídelas en gajos.',
       'Cubre los gajos de amarillo pálido y respeta la parte blanca.',
-      'Lanza trazos amarillos, naranjas o verdes desde fuera de cada gajo hacia dentro.',
+      'Da trazos rápidos de amarillo, naranja o verde en cada gajo, de fuera hacia dentro.',
       'Rodea cada rodaja con dos capas de su color.',
     ],
   },
@@ -258,7 +258,7 @@ export const ideaContent: typeof english = {
     title: 'Pez naranja sobre azul',
     summary: 'El naranja y el azul son opuestos y se avivan entre sí.',
     steps: [
-      'Colorea el pez de naranja claro y lanza el naranja intenso por el lomo y las aletas.',
+      'Colorea el pez de naranja claro y da trazos rápidos de naranja intenso en el lomo y las aletas.',
       'Deja secar y rellena el agua de azul claro sin llegar a tocar el pez.',
       'Añade ondas y una sombra con el azul intenso. Evita solapar: el color se ensucia.',
     ],
@@ -289,7 +289,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Dibuja una roseta desde el centro hacia fuera.',
       'Hoja por hoja, aplica verde claro y oscurece la base con el verde medio.',
-      'Aún en húmedo, lanza el rosa desde la punta hacia dentro.',
+      'Aún en húmedo, da trazos rápidos de rosa desde la punta hacia dentro.',
       'Rellena los huecos entre hojas con el verde más oscuro.',
     ],
   },
@@ -307,7 +307,7 @@ export const ideaContent: typeof english = {
     title: 'Hojas de otoño',
     summary: 'Tres hojas, cuatro rotuladores y ningún degradado igual.',
     steps: [
-      'Calca tres hojas reales y rellena la primera de amarillo.',
+      'Traza el contorno de tres hojas de verdad y rellena la primera de amarillo.',
       'Da toques de naranja y rojo sobre la tinta húmeda y funde los bordes con amarillo.',
       'Cambia las proporciones en las otras dos hojas.',
       'En seco, dibuja nervios y motas en marrón.',
@@ -319,7 +319,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Dibuja una torre inclinada de cuatro macarons, cada uno de un color.',
       'En seco, sombrea la parte inferior de cada tapa con una segunda capa.',
-      'Puntea los bordes rugosos y vela con lila donde uno se apoya en otro.',
+      'Puntea los bordes rugosos y da una veladura lila donde uno se apoya en otro.',
     ],
   },
   neonSign: {
@@ -343,12 +343,12 @@ export const ideaContent: typeof english = {
   },
   beetle: {
     title: 'Escarabajo joya',
-    summary: 'Cambia el color además del tono y el caparazón se vuelve iridiscente.',
+    summary: 'Varía el tono además de la luminosidad y el caparazón se vuelve iridiscente.',
     steps: [
       'Dibuja un escarabajo y deja un brillo blanco y largo en cada élitro.',
       'Rodea los brillos de verde lima, esmeralda, azul y violeta.',
       'Funde cada unión con el color más claro.',
-      'Con la tinta seca, dibuja patas y antenas con un rotulador de punta fina.',
+      'Con la tinta seca, dibuja patas y antenas con un rotulador calibrado.',
     ],
   },
   jellyfish: {
@@ -374,10 +374,10 @@ export const ideaContent: typeof english = {
     title: 'Pequeña fachada',
     summary: 'Captura tu tienda favorita con cinco rotuladores y trazos sueltos.',
     steps: [
-      'Dibuja la fachada con un rotulador fino resistente al alcohol y deja secar cinco minutos.',
+      'Dibuja la fachada con un rotulador calibrado resistente al alcohol y deja secar cinco minutos.',
       'Mancha la pared, la puerta y el toldo de rayas con la punta biselada.',
       'Rellena las ventanas con el color más oscuro y deja destellos diagonales.',
-      'Vela con gris bajo el toldo y los alféizares.',
+      'Da una veladura gris bajo el toldo y los alféizares.',
     ],
   },
   kingfisher: {

@@ -41,13 +41,13 @@ export const ideas: typeof english = {
   steps: 'Pasos',
   yourMarkers: 'Tus rotuladores',
   missingMarkers_one:
-    'Esta idea usa {{count}} rotulador más de los que tienes. Superpón capas secas para oscurecer.',
+    'Te falta {{count}} rotulador para esta idea. Superpón capas en seco para oscurecer.',
   missingMarkers_other:
-    'Esta idea usa {{count}} rotuladores más de los que tienes. Superpón capas secas para oscurecer.',
+    'Te faltan {{count}} rotuladores para esta idea. Superpón capas en seco para oscurecer.',
   extraTools: {
     blender: 'También necesitas un mezclador incoloro.',
     whitePen: 'También necesitas un bolígrafo de gel blanco.',
-    fineliner: 'También necesitas un rotulador fino resistente al alcohol.',
+    fineliner: 'También necesitas un rotulador calibrado resistente al alcohol.',
   },
   savePalette: 'Guardar paleta',
   openSavedPalette: 'Abrir la paleta guardada',
@@ -60,6 +60,6 @@ export const ideas: typeof english = {
   },
   widget: {
     openApp: 'Abrir Nibwise',
-    readFailed: 'No se han podido cargar tus rotuladores.',
+    readFailed: 'No se pudieron cargar tus rotuladores.',
   },
 };

@@ -5,7 +5,7 @@ export const markerDetail: typeof english = {
   copyHex: 'Copiar {{hex}}',
   refillNote: 'Nota de recarga',
   noteLabel: 'Nota',
-  noteHint: 'Cuándo lo recargaste o qué comprarle.',
+  noteHint: 'Cuándo lo recargaste o qué recambio necesita.',
   swatchPhoto: 'Foto de muestra',
   swatchPhotoOf: 'Tu muestra de {{code}}',
   shades: {
@@ -33,5 +33,5 @@ export const markerDetail: typeof english = {
     unknown:
       'Este rotulador no está en el catálogo de esta versión. Se conserva todo lo que anotaste.',
   },
-  startPalette: 'Crear una paleta',
+  startPalette: 'Crear paleta',
 };

@@ -64,7 +64,7 @@ export const markers: typeof english = {
     pink: 'rosa rosas rosado',
     brown: 'marrón marrones café',
     grey: 'gris grises',
-    colorless: 'incoloro incoloros mezclador',
+    colorless: 'incoloro incoloros mezclador blender',
   },
   scopes: {
     owned: 'Mis rotuladores',

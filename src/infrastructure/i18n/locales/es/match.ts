@@ -5,7 +5,7 @@ export const match: typeof english = {
     title: 'Encuentra cualquier color en tus rotuladores',
     message:
       'Abre una foto de referencia y tócala para ver cuáles de tus rotuladores se parecen más.',
-    privacy: 'Las fotos se quedan en tu móvil y no se guardan',
+    privacy: 'Las fotos se quedan en tu dispositivo y no se guardan',
   },
   tryExample: 'Probar con una imagen de ejemplo',
   hint: {
@@ -16,7 +16,7 @@ export const match: typeof english = {
   bestInCatalog: 'El mejor del catálogo',
   noMarkers: 'Añade tus rotuladores para ver cuáles se parecen más.',
   keep: 'Fijar',
-  keptCount: 'Fijado · {{total}}',
+  keptCount: 'Fijados · {{total}}',
   kept: 'Colores fijados',
   keptLimit: 'Puedes fijar hasta {{limit}} colores. Quita uno primero.',
   removePick: 'Quitar {{hex}}',

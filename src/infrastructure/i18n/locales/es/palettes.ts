@@ -56,8 +56,8 @@ export const palettes: typeof english = {
     title: 'Tus paletas',
     searchPlaceholder: 'Nombre o código de rotulador',
     noResults: 'Ninguna paleta tiene ese nombre ni ese código.',
-    unavailableCount_one: '{{count}} que no tienes o está seco',
-    unavailableCount_other: '{{count}} que no tienes o están secos',
+    unavailableCount_one: '{{count}} te falta o está seco',
+    unavailableCount_other: '{{count}} te faltan o están secos',
     empty: {
       title: 'Aún no hay paletas',
       message: 'Empieza con una armonía, una escena o una foto. Cada color será un rotulador tuyo.',
@@ -142,7 +142,7 @@ export const palettes: typeof english = {
     label: 'Texto de la paleta',
     hint: 'Puedes pegar el mensaje completo',
     emptyClipboard: 'No hay texto en el portapapeles',
-    fallback: 'El más cercano a {{code}} (desconocido)',
+    fallback: 'Sustituye a {{code}} (desconocido)',
     empty: {
       title: '¿Te han enviado una paleta?',
       message: 'Pega el texto para ver sus rotuladores, y cuáles tienes, antes de guardarla.',

@@ -1,8 +1,8 @@
 import type { photoPlan as english } from '../en/photoPlan';
 
 export const photoPlan: typeof english = {
-  open: 'Verla con mis rotuladores',
-  title: 'Plan de la foto',
+  open: 'Ver con mis rotuladores',
+  title: 'Guía de color',
   views: {
     photo: 'Foto',
     markers: 'Con mis rotuladores',

@@ -5,19 +5,19 @@ export const photos: typeof english = {
   choosePhoto: 'Elegir una foto',
   removePhoto: 'Quitar la foto',
   saved: 'Foto guardada',
-  removed: 'Foto quitada',
-  missing: 'Falta esta foto',
+  removed: 'Foto eliminada',
+  missing: 'No se encuentra esta foto',
   reading: 'Leyendo la foto…',
-  notSaved: 'Esta foto se queda en tu móvil y no se guarda',
+  notSaved: 'Esta foto se queda en tu dispositivo y no se guarda',
   errors: {
     cameraUnavailable: 'No hay cámara disponible. Elige una foto.',
     unreadable: 'No se pudo leer esta foto. Prueba con otra.',
-    failed: 'No se pudo procesar la foto. Libera espacio y reinténtalo.',
+    failed: 'No se pudo procesar la foto. Libera espacio e inténtalo de nuevo.',
   },
   permission: {
     title: 'El acceso a la cámara está desactivado',
     message:
-      'Nibwise necesita la cámara para fotografiar colores. Las fotos nunca salen de tu móvil. Permítelo en los ajustes o elige una foto que ya tengas.',
+      'Nibwise necesita la cámara para fotografiar colores. Las fotos nunca salen de tu dispositivo. Permite el acceso en los ajustes o elige una foto que ya tengas.',
     openSettings: 'Abrir ajustes',
   },
   sampler: {

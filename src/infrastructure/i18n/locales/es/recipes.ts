@@ -3,8 +3,8 @@ import type { recipes as english } from '../en/recipes';
 export const recipes: typeof english = {
   markerList: {
     hint: 'Toca un rotulador para moverlo o quitarlo',
-    moveEarlier: 'Mover {{code}} antes',
-    moveLater: 'Mover {{code}} después',
+    moveEarlier: 'Adelantar {{code}}',
+    moveLater: 'Atrasar {{code}}',
     remove: 'Quitar {{code}}',
   },
   title: 'Recetas',
@@ -21,7 +21,7 @@ export const recipes: typeof english = {
   deleted: 'Receta eliminada',
   saved: 'Guardada en Recetas',
   empty: {
-    title: 'Guarda las mezclas que funcionan',
+    title: 'Guarda tus mejores degradados',
     message: 'Anota los rotuladores, los pasos y una foto para poder repetir el resultado.',
     create: 'Escribir una receta',
     translate: 'Traducir un tutorial',

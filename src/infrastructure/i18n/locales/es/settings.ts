@@ -25,7 +25,7 @@ export const settings: typeof english = {
       body: 'La mayoría de los colores proceden de las cartas de los fabricantes, no de tinta real. El papel, las capas y la pantalla cambian el resultado, así que prueba antes.',
     },
     privacy: {
-      title: 'Privada',
+      title: 'Privacidad',
       body: 'Tu colección, tus fotos y tus paletas se quedan en este dispositivo. No hay cuentas, anuncios ni rastreo.',
     },
     license: {

@@ -21,7 +21,7 @@ export const tools: typeof english = {
     },
     Recipes: {
       title: 'Recetas',
-      hint: 'Tus mezclas guardadas, paso a paso',
+      hint: 'Tus degradados, paso a paso',
     },
     BuyCheck: {
       title: 'Antes de comprar',
@@ -32,7 +32,7 @@ export const tools: typeof english = {
       hint: 'Deseos, recargas y qué comprar después',
     },
     SwatchChart: {
-      title: 'Carta de muestras',
+      title: 'Carta de colores',
       hint: 'Imprímela en color o en blanco',
     },
     ChartReader: {

@@ -33,7 +33,7 @@ export const translator: typeof english = {
     message: 'Añade los rotuladores que tienes y cualquier tutorial pasará a tus colores.',
   },
   noCodes: {
-    title: 'Aún no hay rotuladores',
+    title: 'Aún no se reconoce ningún rotulador',
     message: 'Escribe códigos o nombres de colores, o elige otra marca arriba.',
   },
   reading: 'Leyendo la receta…',
