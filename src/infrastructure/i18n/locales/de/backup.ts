@@ -7,7 +7,7 @@ export const backup: typeof english = {
   noBackup: 'Noch keine Sicherung',
   reminders: {
     missing:
-      'Deine Arbeit liegt nur auf diesem Gerät. Seine Cloud-Sicherung enthält Nibwise nicht.',
+      'Deine Arbeit liegt nur auf diesem Gerät. In dessen Cloud-Sicherung ist Nibwise nicht enthalten.',
     outdated:
       'Deine letzte Sicherung ist mindestens einen Monat alt. Erstelle eine neue, damit nichts verloren geht.',
   },
@@ -56,10 +56,10 @@ export const backup: typeof english = {
     photos: 'Fotos',
   },
   progress: {
-    backup: 'Sicherung wird erstellt …',
-    open: 'Sicherung wird geprüft …',
-    restore: 'Wird wiederhergestellt …',
-    erase: 'Wird gelöscht …',
+    backup: 'Sicherung wird erstellt …',
+    open: 'Sicherung wird geprüft …',
+    restore: 'Wird wiederhergestellt …',
+    erase: 'Wird gelöscht …',
   },
   failed: {
     backup: 'Es wurde keine Sicherung erstellt',
@@ -78,9 +78,9 @@ export const backup: typeof english = {
       'Diese Sicherung stammt aus einer neueren Version von Nibwise. Aktualisiere die App, um sie wiederherzustellen.',
     unsafePath:
       'Diese Sicherung verweist auf eine Datei außerhalb ihres Fotoordners und wird deshalb nicht geöffnet.',
-    archiveTooLarge: 'Eine Sicherung darf höchstens 4 GB umfassen.',
+    archiveTooLarge: 'Eine Sicherung darf höchstens 4 GB umfassen.',
     tooManyEntries: 'Eine Sicherung darf höchstens 20.000 Dateien enthalten.',
-    documentTooLarge: 'Eine Sicherung darf ohne Fotos höchstens 20 MB Daten enthalten.',
+    documentTooLarge: 'Eine Sicherung darf ohne Fotos höchstens 20 MB Daten enthalten.',
     insufficientSpace:
       'Auf diesem Gerät ist nicht genug Speicher frei. Gib Speicher frei und versuche es erneut.',
     clipboardTooSmall:
@@ -92,7 +92,7 @@ export const backup: typeof english = {
     row: 'Alle Daten löschen',
     title: 'Alle Daten löschen?',
     message:
-      'Deine Marker, Paletten, Rezepte, dein Tagebuch, Fotos, Einstellungen und KI-Schlüssel werden endgültig von diesem Gerät gelöscht. Anderswo gespeicherte Sicherungen bleiben erhalten.',
+      'Marker, Paletten, Rezepte, Tagebuch, Fotos, Einstellungen und KI-Schlüssel werden endgültig von diesem Gerät gelöscht. Anderswo gespeicherte Sicherungen bleiben erhalten.',
     confirm: 'Alles löschen',
   },
   damaged: {

@@ -6,13 +6,13 @@ export const blends: typeof english = {
   bestTrio: 'Bestes Trio mit {{code}}',
   trioTitle: 'Verlauf {{light}}, {{mid}}, {{dark}}',
   makerNumbering: 'Nach Herstellernummern',
-  saveRecipe: 'Als Rezept',
+  saveRecipe: 'Rezept anlegen',
   completes: 'Würde diesen Verlauf vervollständigen',
   recipeSteps:
-    '1. Fülle die ganze Form mit {{light}}.\n2. Setze {{dark}} nass in die Schatten.\n3. Weiche die Kante mit {{mid}} auf.\n4. Gehe mit {{light}} noch einmal über alles.',
+    '1. Fülle die ganze Form mit {{light}}.\n2. Setze {{dark}} in die Schatten, solange die Tinte nass ist.\n3. Verblende die Kante mit {{mid}}.\n4. Gehe mit {{light}} noch einmal über alles.',
   empty: {
     title: 'Hier gibt es noch keine Verläufe',
     message: 'Ein Verlauf braucht hellere und dunklere Marker in ähnlichem Farbton.',
   },
-  loading: 'Verläufe werden gesucht …',
+  loading: 'Verläufe werden gesucht …',
 };

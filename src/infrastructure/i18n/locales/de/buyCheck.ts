@@ -23,8 +23,8 @@ export const buyCheck: typeof english = {
   inPhoto: 'Im Foto',
   yours: 'Deiner',
   verdicts: {
-    new: 'Dieser ist neu für dich',
-    duplicate: 'Du hast schon so einen',
+    new: 'So einen hast du noch nicht',
+    duplicate: 'Du hast schon einen ähnlichen',
     owned: 'Genau diesen Marker hast du schon',
   },
   messages: {
@@ -36,7 +36,7 @@ export const buyCheck: typeof english = {
   ink: {
     full: 'Deiner ist voll.',
     low: 'Deiner ist fast leer.',
-    dry: 'Deiner ist ausgetrocknet.',
+    dry: 'Deiner ist eingetrocknet.',
   },
   nearby: 'Auch ähnlich',
   noMarkers:
@@ -45,5 +45,5 @@ export const buyCheck: typeof english = {
   onWishlist: 'Gemerkt',
   bought: 'Gekauft',
   refilled: 'Nachgefüllt',
-  checkAnother: 'Anderen prüfen',
+  checkAnother: 'Nächsten prüfen',
 };

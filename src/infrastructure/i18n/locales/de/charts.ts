@@ -11,7 +11,7 @@ export const charts: typeof english = {
   nextPage: 'Nächste Seite',
   style: 'Art der Farbkarte',
   styles: {
-    filled: 'Ausgefüllt',
+    filled: 'Farbig',
     blank: 'Leer',
   },
   styleHints: {
@@ -25,7 +25,7 @@ export const charts: typeof english = {
     letter: 'US Letter',
   },
   print: 'Drucken',
-  printFailed: 'Die Farbkarte konnte nicht gedruckt werden. Versuch es noch einmal.',
+  printFailed: 'Die Farbkarte konnte nicht gedruckt werden. Versuche es erneut.',
   openReader: 'Einlesen',
   empty: {
     title: 'Noch keine Farben zum Drucken',
@@ -49,23 +49,23 @@ export const charts: typeof english = {
     intro: {
       title: 'Fotografiere eine ausgemalte Seite',
       message:
-        'Leg sie flach in gleichmäßiges Tageslicht, ohne Blitz. Füll das Bild aus, mit allen vier schwarzen Punkten.',
+        'Lege sie flach in gleichmäßiges Tageslicht. Fotografiere formatfüllend und ohne Blitz, mit allen vier schwarzen Punkten im Bild.',
     },
   },
   align: {
     photoLabel: 'Foto der Seite mit vier Eckringen',
     confirm: 'Farben einlesen',
     titles: {
-      offMarks: 'Zieh jeden Ring auf einen schwarzen Punkt',
+      offMarks: 'Ziehe jeden Ring auf einen schwarzen Punkt',
       unknownPage: 'Diese Seite wird nicht erkannt',
     },
     messages: {
       aligned:
-        'Seite erkannt. Prüfe, ob das Raster auf den Feldern liegt, und zieh sonst an einem Ring.',
+        'Seite erkannt. Prüfe, ob das Raster auf den Feldern liegt, und verschiebe bei Bedarf einen Ring.',
       offMarks:
         'Nahe an einem Eckpunkt rastet der Ring ein. Falls nicht, fotografiere näher und schärfer.',
       unknownPage:
-        'Prüfe, ob die Ringe auf den Eckpunkten liegen, oder fotografiere die flache Seite näher. Eine Karte von einem anderen Gerät braucht dessen Backup.',
+        'Prüfe, ob die Ringe auf den Eckpunkten liegen, oder fotografiere die flache Seite näher. Eine Karte von einem anderen Gerät braucht dessen Sicherung.',
     },
   },
   review: {

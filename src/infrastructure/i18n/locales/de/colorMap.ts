@@ -7,7 +7,7 @@ export const colorMap: typeof english = {
   noMarkers: 'Füge deine Marker hinzu, um zu sehen, welche Farben fehlen.',
   gap: 'Lücke',
   gapHint: 'Jeder dieser Marker würde die Lücke füllen.',
-  toBuy: 'Zu kaufen von {{brand}}',
+  toBuy: 'Von {{brand}} erhältlich',
   hues: {
     red: 'Rot',
     orange: 'Orange',
@@ -20,7 +20,7 @@ export const colorMap: typeof english = {
     blue: 'Blau',
     violet: 'Violett',
     purple: 'Purpur',
-    pink: 'Pink',
+    pink: 'Rosa',
     grey: 'Grau',
   },
   lightness: {

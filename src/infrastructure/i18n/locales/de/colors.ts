@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Nach Code',
     lightness: 'Nach Helligkeit',
   },
-  showCount_one: '{{count}} Marker zeigen',
-  showCount_other: '{{count}} Marker zeigen',
+  showCount_one: '{{count}} anzeigen',
+  showCount_other: '{{count}} anzeigen',
   empty: {
     title: 'Noch keine Marker – füge welche hinzu',
     message: 'Wähle ein ganzes Set auf einmal oder hake Marker einzeln ab.',
@@ -21,11 +21,11 @@ export const colors: typeof english = {
   searchCatalog: 'Im ganzen Katalog suchen',
   noFilterResults: 'Kein Marker passt zu all diesen Filtern.',
   resetFilters: 'Filter zurücksetzen',
-  hexHint: 'Ein Hexwert hat nach dem # sechs Zeichen aus 0–9 und A–F, etwa #3A7BD5.',
+  hexHint: 'Ein Hex-Wert hat nach dem # sechs Zeichen aus 0–9 und A–F, etwa #3A7BD5.',
   closestTo: 'Am nächsten an {{hex}}',
   unknownMarkers: 'Nicht im Katalog',
   noSelection: {
     title: 'Wähle einen Marker',
-    message: 'Sieh seine Abstufungen, Verläufe und Entsprechungen in jeder Marke.',
+    message: 'Hier siehst du seine Abstufungen, Mischungen und Entsprechungen bei allen Marken.',
   },
 };

@@ -5,7 +5,7 @@ export const customMarkers: typeof english = {
   editTitle: 'Eigenen Marker bearbeiten',
   preview: 'Vorschau: {{color}}',
   noColor: 'Noch keine Farbe',
-  brandHint: 'Jede Marke, ob im Katalog oder nicht',
+  brandHint: 'Beliebige Marke, ob im Katalog oder nicht',
   code: 'Code',
   codeHint: 'Wie auf der Kappe aufgedruckt',
   name: 'Name',
@@ -28,6 +28,6 @@ export const customMarkers: typeof english = {
     missingCode: 'Gib den Code ein',
     invalidHex: 'Gib einen Hex-Wert wie #3A7BD5 ein oder wähle aus einem Foto',
     duplicateCustom: 'Du hast {{brand}} {{code}} schon angelegt. Nimm einen anderen Code.',
-    duplicateBundled: '{{brand}} {{code}} ist schon im Katalog. Suche unter Farben danach.',
+    duplicateBundled: '{{brand}} {{code}} ist schon im Katalog. Du findest ihn im Tab „Farben“.',
   },
 };

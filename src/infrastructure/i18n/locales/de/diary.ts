@@ -36,7 +36,7 @@ export const diary: typeof english = {
   },
   hours: {
     label: 'Dauer in Stunden',
-    value: '{{hours}} h',
+    value: '{{hours}} Std.',
     hint: 'Optional. Anderthalb Stunden sind {{example}}.',
     malformed: 'Gib eine Zahl wie 2 oder {{example}} mit höchstens zwei Nachkommastellen ein',
     tooLarge: 'Gib höchstens {{limit}} Stunden ein',
@@ -52,7 +52,7 @@ export const diary: typeof english = {
     position: 'Foto {{number}} von {{total}}',
     cover: 'Titelbild',
     setCover: 'Als Titelbild verwenden',
-    privacy: 'Deine Fotos bleiben auf deinem Handy',
+    privacy: 'Deine Fotos bleiben auf deinem Gerät',
     limit: 'Ein Eintrag fasst bis zu {{limit}} Fotos. Entferne eins, um ein neues hinzuzufügen.',
     openHint: 'Öffnet das Foto im Vollbild',
     previous: 'Vorheriges Foto',
@@ -65,7 +65,7 @@ export const diary: typeof english = {
   palettes: {
     open: 'Aus Palette',
     emptyTitle: 'Noch keine Paletten gespeichert',
-    emptyMessage: 'Speichere eine im Tab Paletten und übernimm hier alle ihre Marker auf einmal.',
+    emptyMessage: 'Speichere eine im Tab „Paletten“ und übernimm hier alle ihre Marker auf einmal.',
     backToEntry: 'Zurück zum Eintrag',
   },
   metrics: {

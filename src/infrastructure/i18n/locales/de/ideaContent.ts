@@ -6,7 +6,7 @@ export const ideaContent: typeof english = {
     summary:
       'Streifen entstehen, wo nasse Tinte auf trockene trifft. Halte die Kante nass, dann verschwinden sie.',
     steps: [
-      'Zeichne ein Quadrat von 4 cm und lege ein Schmierblatt unter die Seite.',
+      'Zeichne ein Quadrat von 4 cm und lege ein Schmierblatt unter die Seite.',
       'Beginne in einer Ecke und male in kleinen, überlappenden Kreisen.',
       'Arbeite immer an der nassen Kante weiter. Umrande die Form nicht vorher.',
       'Lass alles trocknen und trage bei Flecken eine zweite Schicht auf.',
@@ -66,7 +66,7 @@ export const ideaContent: typeof english = {
     summary: 'Nimm mit einer hellen Spitze dunkle Tinte auf und mische Töne, die dir fehlen.',
     steps: [
       'Halte die helle Pinselspitze drei Sekunden an die dunkle Spitze.',
-      'Beginne an der dunkelsten Stelle und male zum Licht hin. Die dunkle Tinte läuft dabei aus.',
+      'Beginne an der dunkelsten Stelle und male zum Licht hin. Die dunkle Tinte wird dabei immer schwächer.',
       'Nimm für jeden Strich oder jedes Blütenblatt neue Tinte auf.',
       'Kritzle auf Schmierpapier, bis die helle Spitze wieder sauber malt.',
     ],
@@ -116,8 +116,8 @@ export const ideaContent: typeof english = {
     title: 'Punktieren',
     summary: 'Baue weiche, körnige Schatten nur aus Punkten auf.',
     steps: [
-      'Halte den hellsten Marker senkrecht und punkte die ganze Form, zum Licht hin lockerer.',
-      'Punkte die Schattenhälfte mit dem mittleren Ton.',
+      'Halte den hellsten Marker senkrecht und punktiere die ganze Form, zum Licht hin lockerer.',
+      'Punktiere die Schattenhälfte mit dem mittleren Ton.',
       'Setze die dunkelsten Punkte dicht an den Schattenrand. Tippe nur kurz, sonst breitet sich die Tinte aus.',
     ],
   },
@@ -215,7 +215,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Male Farbproben der drei Marker und aller Überlagerungen von je zweien.',
       'Ordne sie nach hell, mittel und dunkel.',
-      'Zeichne das nächste Ding auf deinem Tisch nur nach Helligkeit, egal welche Farben es hat.',
+      'Zeichne den nächstbesten Gegenstand auf deinem Tisch nur nach Helligkeit, egal welche Farben er hat.',
     ],
   },
   monochrome: {
@@ -321,7 +321,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Zeichne einen schiefen Stapel aus vier Macarons, jedes in einer eigenen Farbe.',
       'Schattiere nach dem Trocknen jede Schale unten mit einer zweiten Schicht.',
-      'Punkte die rauen Ränder und lasiere Flieder, wo eines auf dem anderen liegt.',
+      'Punktiere die rauen Ränder und lasiere Flieder, wo eines auf dem anderen liegt.',
     ],
   },
   neonSign: {
@@ -340,7 +340,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Zeichne ein Raster aus vier mal vier Feldern mit je einem Viertelkreis, immer anders gedreht.',
       'Wähle eine Hauptfarbe, zwei Nebenfarben und einen Akzent.',
-      'Male von hell nach dunkel und lass jede Form vor ihrer Nachbarin trocknen.',
+      'Male von hell nach dunkel und lass jede Form trocknen, bevor du die angrenzende füllst.',
     ],
   },
   beetle: {
@@ -359,7 +359,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Male ohne Vorzeichnung eine Kuppel im zartesten Rosa.',
       'Ziehe darunter lange Bänder in Rosa, Flieder und Aqua, mit wechselndem Druck.',
-      'Kreuze sie nach dem Trocknen mit weiteren Bändern und punkte den Saum in der tiefsten Farbe.',
+      'Kreuze sie nach dem Trocknen mit weiteren Bändern und punktiere den Saum in der tiefsten Farbe.',
     ],
   },
   snowShadows: {
@@ -389,7 +389,7 @@ export const ideaContent: typeof english = {
       'Skizziere den Vogel und lass Kehle und Halsfleck weiß.',
       'Verblende die Brust von Hellorange zu Rostrot.',
       'Grundiere Kopf und Flügel türkis und setze nach dem Trocknen kurze, tiefblaue Striche.',
-      'Vollende Schnabel und Auge mit dem dunkelsten Marker und einem Punkt weißem Gelstift.',
+      'Male Schnabel und Auge mit dem dunkelsten Marker und setze mit weißem Gelstift einen Lichtpunkt.',
     ],
   },
 };

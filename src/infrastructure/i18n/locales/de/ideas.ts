@@ -25,7 +25,7 @@ export const ideas: typeof english = {
   duration: '{{minutes}} Min.',
   dailyIdea: 'Idee des Tages',
   collectionPalettes: {
-    title: 'Aus deiner Sammlung',
+    title: 'Paletten für dich',
     hint: 'Jeden Tag neu',
   },
   favorite: 'Favorit',

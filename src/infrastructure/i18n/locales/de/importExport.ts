@@ -2,7 +2,7 @@ import type { importExport as english } from '../en/importExport';
 
 export const importExport: typeof english = {
   title: 'Import und Export',
-  reading: 'Deine Liste wird gelesen …',
+  reading: 'Deine Liste wird gelesen …',
   formats: {
     csv: 'CSV-Tabelle',
     text: 'Textliste',
@@ -35,7 +35,7 @@ export const importExport: typeof english = {
   },
   preview: {
     title: 'Importvorschau',
-    failureTitle: 'Nichts wurde importiert',
+    failureTitle: 'Es wurde nichts importiert',
     groups: {
       new: 'Neu',
       owned: 'Vorhanden',
@@ -76,7 +76,7 @@ export const importExport: typeof english = {
     empty:
       'Keine Marker-Codes gefunden. Kopiere zuerst eine Liste oder wähle eine Datei, die eine enthält.',
     tooLarge:
-      'Diese Liste ist größer als {{megabytes}} MB. Teile sie auf und importiere die Teile.',
+      'Diese Liste ist größer als {{megabytes}} MB. Teile sie auf und importiere die Teile.',
     tooManyRows:
       'Diese Liste hat mehr als {{rowLimit}} Zeilen. Teile sie auf und importiere die Teile.',
     notUtf8:
@@ -97,8 +97,8 @@ export const importExport: typeof english = {
     unknownSeries: 'Die Serie „{{value}}“ ist für diese Marke nicht im Katalog.',
     unknownCode: 'Der Code „{{value}}“ ist für diese Marke nicht im Katalog.',
     codeInOtherSeries: 'Der Katalog führt „{{value}}“ nur in einer anderen Serie dieser Marke.',
-    unknownInkLevel: '„{{value}}“ ist kein Füllstand. Nimm Voll, Fast leer oder Eingetrocknet.',
-    unknownOwnership: '„{{value}}“ sagt nicht, ob du ihn hast. Nimm eine Zahl, ja oder nein.',
+    unknownInkLevel: '„{{value}}“ ist kein Füllstand. Verwende Voll, Fast leer oder Eingetrocknet.',
+    unknownOwnership: '„{{value}}“ sagt nicht, ob du ihn hast. Verwende eine Zahl, ja oder nein.',
     noteTooLong: 'Die Nachfüllnotiz ist länger als {{noteLimit}} Zeichen.',
     extraCells:
       'Diese Zeile hat mehr Zellen als Spaltennamen. Setze Text mit Komma oder Semikolon in Anführungszeichen.',

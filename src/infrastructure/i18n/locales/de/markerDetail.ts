@@ -6,7 +6,7 @@ export const markerDetail: typeof english = {
   refillNote: 'Nachfüllnotiz',
   noteLabel: 'Notiz',
   noteHint: 'Wann du ihn nachgefüllt hast oder was du dafür brauchst.',
-  swatchPhoto: 'Foto der Probe',
+  swatchPhoto: 'Farbprobe',
   swatchPhotoOf: 'Deine Farbprobe von {{code}}',
   shades: {
     title: 'Licht und Schatten',
@@ -27,11 +27,11 @@ export const markerDetail: typeof english = {
   equivalents: 'Bei anderen Marken',
   notes: {
     blender:
-      'Ein Blender hat keine Farbe. Er weicht Kanten auf und hellt Tinte auf, deshalb zählt er beim Farbabgleich nicht mit.',
+      'Ein Blender hat keine Farbe. Er macht Kanten weicher und hellt Tinte auf, deshalb zählt er beim Farbabgleich nicht mit.',
     fluorescent: 'Neontinte leuchtet auf Papier stärker, als ein Bildschirm zeigen kann.',
     metallic: 'Der Bildschirm zeigt nur die Grundfarbe von Metallictinte, nicht ihren Glanz.',
     unknown:
       'Dieser Marker ist nicht im Katalog dieser Version. Alles, was du dazu erfasst hast, bleibt erhalten.',
   },
-  startPalette: 'Palette beginnen',
+  startPalette: 'Palette erstellen',
 };

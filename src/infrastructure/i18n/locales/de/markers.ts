@@ -15,7 +15,7 @@ export const markers: typeof english = {
     'Alle deine Marker sind als eingetrocknet markiert. Fülle welche nach oder füge neue hinzu.',
   searchPlaceholder: 'Code, Name oder #Hex',
   searchHint:
-    'Versuche einen Code wie B24, einen Namen, eine Farbe wie „grün“ oder einen Hexwert wie #3A7BD5.',
+    'Versuche einen Code wie B24, einen Namen, eine Farbe wie „grün“ oder einen Hex-Wert wie #3A7BD5.',
   added: '{{code}} hinzugefügt',
   removed: '{{code}} entfernt',
   markerCount_one: '{{count}} Marker',
@@ -33,7 +33,7 @@ export const markers: typeof english = {
   },
   inkBadge: {
     low: 'Wenig',
-    dry: 'Leer',
+    dry: 'Trocken',
   },
   quality: {
     nearIdentical: 'Fast gleich',

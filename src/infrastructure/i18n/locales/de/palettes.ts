@@ -25,7 +25,7 @@ export const palettes: typeof english = {
     },
     analogous: {
       name: 'Analog',
-      description: 'Nachbarfarben, die sich leicht verblenden',
+      description: 'Nachbarfarben, leicht zu verblenden',
     },
     triad: {
       name: 'Triade',
@@ -54,10 +54,10 @@ export const palettes: typeof english = {
   },
   list: {
     title: 'Deine Paletten',
-    searchPlaceholder: 'Name oder Markercode',
-    noResults: 'Keine Palette hat diesen Namen oder Markercode.',
-    unavailableCount_one: '{{count}} fehlt oder ist ausgetrocknet',
-    unavailableCount_other: '{{count}} fehlen oder sind ausgetrocknet',
+    searchPlaceholder: 'Name oder Marker-Code',
+    noResults: 'Keine Palette hat diesen Namen oder Marker-Code.',
+    unavailableCount_one: '{{count}} fehlt oder ist eingetrocknet',
+    unavailableCount_other: '{{count}} fehlen oder sind eingetrocknet',
     empty: {
       title: 'Noch keine Paletten',
       message:
@@ -96,7 +96,7 @@ export const palettes: typeof english = {
     full: 'Eine Palette fasst bis zu {{limit}} Farben',
     replace: 'Ersetzen',
     replaceMarker: '{{code}} ersetzen',
-    useMarker: 'Nimm {{code}}',
+    useMarker: '{{code}} nehmen',
     moveUp: 'Nach oben',
     moveDown: 'Nach unten',
     markerDetails: 'Markerdetails',
@@ -144,7 +144,7 @@ export const palettes: typeof english = {
     emptyClipboard: 'In der Zwischenablage ist kein Text',
     fallback: 'Ersatz für {{code}} (unbekannt)',
     empty: {
-      title: 'Eine Palette bekommen?',
+      title: 'Hast du eine Palette bekommen?',
       message: 'Füge den Text ein und sieh vor dem Speichern, welche ihrer Marker du hast.',
     },
     errors: {

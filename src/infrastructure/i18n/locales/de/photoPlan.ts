@@ -1,11 +1,11 @@
 import type { photoPlan as english } from '../en/photoPlan';
 
 export const photoPlan: typeof english = {
-  open: 'In meinen Markern ansehen',
-  title: 'Fotoplan',
+  open: 'Mit meinen Markern ansehen',
+  title: 'Malplan',
   views: {
     photo: 'Foto',
-    markers: 'In meinen Markern',
+    markers: 'Meine Marker',
   },
   markerLimit: 'Bis zu {{limit}} Marker',
   hint: 'Antippen zeigt, wo er hingehört',
@@ -13,5 +13,5 @@ export const photoPlan: typeof english = {
   more: 'Mehr Marker',
   share: '{{percent}} %',
   highlight: 'Wo {{code}} hingehört',
-  save: 'Als Palette',
+  save: 'Speichern',
 };

@@ -7,7 +7,7 @@ export const photos: typeof english = {
   saved: 'Foto gespeichert',
   removed: 'Foto entfernt',
   missing: 'Dieses Foto fehlt',
-  reading: 'Foto wird gelesen …',
+  reading: 'Foto wird gelesen …',
   notSaved: 'Das Foto bleibt auf dem Gerät und wird nicht gespeichert',
   errors: {
     cameraUnavailable: 'Keine Kamera verfügbar. Wähle stattdessen ein Foto aus.',

@@ -19,12 +19,12 @@ export const recipes: typeof english = {
   writtenFor: 'Geschrieben für {{brand}}',
   delete: 'Rezept löschen',
   deleted: 'Rezept gelöscht',
-  saved: 'In Rezepte gespeichert',
+  saved: 'Unter „Rezepte“ gespeichert',
   empty: {
     title: 'Merk dir gelungene Verläufe',
     message: 'Halte Marker, Schritte und ein Foto fest, damit es dir wieder genauso gelingt.',
     create: 'Rezept schreiben',
-    translate: 'Anleitung übersetzen',
+    translate: 'Tutorial übersetzen',
   },
   noSelection: {
     title: 'Wähle ein Rezept',

@@ -4,7 +4,7 @@ export const settings: typeof english = {
   title: 'Einstellungen',
   appearance: 'Darstellung',
   language: 'Sprache',
-  systemLanguage: 'Wie das Gerät',
+  systemLanguage: 'Gerätesprache',
   theme: 'Design',
   themes: {
     system: 'System',
@@ -22,10 +22,10 @@ export const settings: typeof english = {
     },
     accuracy: {
       title: 'Farben sind Näherungswerte',
-      body: 'Die meisten Katalogfarben stammen aus Herstellerkarten, nicht von echter Tinte. Papier, Schichten und Bildschirm verändern die Wirkung, also teste vorher.',
+      body: 'Die meisten Katalogfarben stammen aus Farbkarten der Hersteller, nicht von echter Tinte. Papier, Schichten und Bildschirm verändern die Wirkung, also teste vorher.',
     },
     privacy: {
-      title: 'Privat',
+      title: 'Datenschutz',
       body: 'Deine Sammlung, Fotos und Paletten bleiben auf diesem Gerät. Es gibt keine Konten, keine Werbung und kein Tracking.',
     },
     license: {

@@ -20,7 +20,7 @@ export const shopping: typeof english = {
   empty: {
     title: 'Noch nichts zu kaufen',
     message:
-      'Tippe bei Markern, die du haben möchtest, auf das Herz. Fast leere und ausgetrocknete Marker erscheinen hier von selbst.',
+      'Tippe bei Markern, die du haben möchtest, auf das Herz. Fast leere und eingetrocknete Marker erscheinen hier von selbst.',
     action: 'Kauftipps ansehen',
   },
   refills: {
@@ -30,7 +30,7 @@ export const shopping: typeof english = {
   },
   buyNext: {
     hint: 'Was deine Sammlung am meisten ergänzt, das Beste zuerst.',
-    loading: '{{brand}} wird mit deinen Markern verglichen …',
+    loading: '{{brand}} wird mit deinen Markern verglichen …',
     nearest: {
       noGoodMatch: 'Du hast nichts Ähnliches.',
       rough: 'Dein {{marker}} passt nur ungefähr.',

@@ -9,7 +9,7 @@ export const tools: typeof english = {
   items: {
     ColorMap: {
       title: 'Farbübersicht',
-      hint: 'Sieh, wo deine Sammlung Lücken hat',
+      hint: 'Finde die Lücken in deiner Sammlung',
     },
     Translator: {
       title: 'Rezept-Übersetzer',

@@ -3,7 +3,7 @@ import type { translator as english } from '../en/translator';
 export const translator: typeof english = {
   title: 'Rezept-Übersetzer',
   source: {
-    any: 'Von jeder Marke',
+    any: 'Beliebige Marke',
     brand: 'Von {{brand}}',
     detect: 'Am Text erkennen',
   },
@@ -15,28 +15,28 @@ export const translator: typeof english = {
   },
   input: {
     label: 'Rezepttext',
-    placeholder: 'Anleitung einfügen oder Codes wie E11, E13, E15 eingeben',
+    placeholder: 'Tutorial einfügen oder Codes wie E11, E13, E15 eingeben',
     edit: 'Rezepttext bearbeiten',
     clear: 'Text löschen',
     cleared: 'Text gelöscht',
     nothingToPaste: 'Nichts zum Einfügen. Kopiere zuerst ein Rezept.',
   },
   intro: {
-    title: 'Folge jeder Anleitung',
+    title: 'Folge jedem Tutorial',
     message:
-      'Füge sie so ein, wie sie ist. Nibwise findet die Codes und wählt für jeden Schritt deinen ähnlichsten Marker.',
+      'Füge es so ein, wie es ist. Nibwise findet die Codes und wählt für jeden Schritt deinen ähnlichsten Marker.',
     tryExample: 'Beispiel ausprobieren',
     example: 'Haut: E11, E13 und E15\nSchal: B02 / B05 / B18',
   },
   noMarkers: {
     title: 'Keine Marker zum Übersetzen',
-    message: 'Füge deine Marker hinzu, dann wird jede Anleitung zu deinen eigenen Farben.',
+    message: 'Füge deine Marker hinzu, um jedem Tutorial mit deinen eigenen Farben zu folgen.',
   },
   noCodes: {
     title: 'Noch keine Marker gefunden',
     message: 'Gib Codes oder Farbnamen ein oder wähle oben eine andere Marke.',
   },
-  reading: 'Rezept wird gelesen…',
+  reading: 'Rezept wird gelesen …',
   tooLong: 'Der Text ist länger als {{limit}} Zeichen. Füge nur den Teil mit dem Rezept ein.',
   tooManyMarkers: 'Das Rezept hat mehr als {{limit}} Marker. Übersetze es in Teilen.',
   ambiguous: {
