@@ -3,15 +3,15 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   title: 'Sauvegarde',
   zip: 'Sauvegarder dans un zip',
-  lastBackup: 'Dernière sauvegarde : {{date}}',
+  lastBackup: 'Dernière sauvegarde : {{date}}',
   noBackup: 'Aucune sauvegarde',
   reminders: {
     missing:
       'Cet appareil contient la seule copie de votre travail. Sa sauvegarde cloud n’inclut pas Nibwise.',
     outdated:
-      'Votre dernière sauvegarde date d’au moins un mois. Faites-en une pour protéger votre travail récent.',
+      'Votre dernière sauvegarde date d’au moins un mois. Faites-en une nouvelle pour protéger votre travail récent.',
   },
-  ready: 'Où placer la sauvegarde ?',
+  ready: 'Où placer la sauvegarde ?',
   saveFile: 'Enregistrer dans un dossier',
   saved: 'Sauvegarde enregistrée',
   shareUnconfirmed:
@@ -22,7 +22,7 @@ export const backup: typeof english = {
     message: 'La sauvegarde contient tout le reste.',
     confirm: 'Continuer',
   },
-  copyText: 'Copier en texte',
+  copyText: 'Copier au format texte',
   copyTextHint: 'Tout sauf les photos',
   restore: 'Restaurer une sauvegarde',
   fromZip: 'Choisir un fichier zip',
@@ -38,18 +38,18 @@ export const backup: typeof english = {
       '{{count}} photos de cet appareil ne sont pas dans cette sauvegarde et seront perdues.',
     before: 'Avant',
     after: 'Après',
-    row: '{{label}} : {{currentCount}} avant, {{restoredCount}} après',
-    replace: 'Remplacer mes données',
+    row: '{{label}} : {{currentCount}} avant, {{restoredCount}} après',
+    replace: 'Tout remplacer',
   },
   contents: {
     settings: 'Réglages',
     ownedMarkers: 'Marqueurs',
-    customMarkers: 'Marqueurs personnalisés',
+    customMarkers: 'Marqueurs perso',
     measuredColors: 'Couleurs mesurées',
     palettes: 'Palettes',
     paletteDrafts: 'Brouillon de palette',
     recipes: 'Recettes',
-    diaryEntries: 'Pages du journal',
+    diaryEntries: 'Entrées du journal',
     favoriteIdeas: 'Idées favorites',
     wishlistItems: 'Liste d’envies',
     printedCharts: 'Nuanciers vierges',
@@ -69,7 +69,7 @@ export const backup: typeof english = {
   },
   errors: {
     unreadableArchive:
-      'Ce fichier n’est pas un zip complet. Il est peut-être tronqué ; copiez-le ou téléchargez-le à nouveau.',
+      'Ce fichier n’est pas un zip complet. Il est peut-être tronqué ; copiez-le ou téléchargez-le à nouveau.',
     notBackup: 'Ce n’est pas une sauvegarde Nibwise.',
     invalidJson:
       'Les données de la sauvegarde sont tronquées ou abîmées. Si vous les avez collées, recopiez tout le texte.',
@@ -77,10 +77,10 @@ export const backup: typeof english = {
     newerVersion:
       'Cette sauvegarde vient d’une version plus récente de Nibwise. Mettez l’application à jour pour la restaurer.',
     unsafePath:
-      'Cette sauvegarde désigne un fichier hors de son dossier de photos ; l’ouvrir serait risqué.',
-    archiveTooLarge: 'Une sauvegarde ne peut pas dépasser 4 Go.',
-    tooManyEntries: 'Une sauvegarde ne peut pas dépasser 20 000 fichiers.',
-    documentTooLarge: 'Une sauvegarde ne peut pas dépasser 20 Mo de données hors photos.',
+      'Cette sauvegarde désigne un fichier hors de son dossier de photos ; l’ouvrir serait risqué.',
+    archiveTooLarge: 'Une sauvegarde ne peut pas dépasser 4 Go.',
+    tooManyEntries: 'Une sauvegarde ne peut pas dépasser 20 000 fichiers.',
+    documentTooLarge: 'Une sauvegarde ne peut pas dépasser 20 Mo de données hors photos.',
     insufficientSpace: 'L’espace libre est insuffisant sur cet appareil. Libérez-en et réessayez.',
     clipboardTooSmall:
       'Vos données sont trop volumineuses pour le presse-papiers. Sauvegardez-les dans un zip.',
@@ -88,15 +88,15 @@ export const backup: typeof english = {
   },
   erase: {
     row: 'Effacer toutes les données',
-    title: 'Effacer toutes les données ?',
+    title: 'Effacer toutes les données ?',
     message:
-      'Vos marqueurs, palettes, recettes, journal, photos, réglages et clés d’IA seront définitivement supprimés de cet appareil. Les sauvegardes enregistrées ailleurs sont conservées.',
+      'Marqueurs, palettes, recettes, journal, photos, réglages et clés d’IA seront définitivement supprimés de cet appareil. Les sauvegardes enregistrées ailleurs sont conservées.',
     confirm: 'Tout effacer',
   },
   damaged: {
     title: 'Certaines données sont illisibles',
     message:
-      'Concerné : {{contents}}. Tout le reste est là et les données abîmées sont conservées. Vous pouvez restaurer une sauvegarde dans les réglages.',
+      'Données concernées : {{contents}}. Tout le reste est là et les données abîmées sont conservées. Vous pouvez restaurer une sauvegarde dans les réglages.',
     acknowledge: 'Compris',
   },
 };

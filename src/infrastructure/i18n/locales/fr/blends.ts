@@ -6,7 +6,7 @@ export const blends: typeof english = {
   bestTrio: 'Meilleur trio avec {{code}}',
   trioTitle: 'Dégradé {{light}}, {{mid}}, {{dark}}',
   makerNumbering: 'Numérotation du fabricant',
-  saveRecipe: 'En recette',
+  saveRecipe: 'Créer la recette',
   completes: 'Compléterait ce dégradé',
   recipeSteps:
     '1. Remplissez toute la forme avec {{light}}.\n2. Tant que c’est humide, posez {{dark}} dans les ombres.\n3. Adoucissez le bord avec {{mid}}.\n4. Repassez sur l’ensemble avec {{light}}.',

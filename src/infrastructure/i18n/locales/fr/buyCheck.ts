@@ -4,7 +4,7 @@ export const buyCheck: typeof english = {
   title: 'Avant d’acheter',
   placeholder: 'Code ou nom du marqueur',
   intro: {
-    title: 'Ai-je déjà cette couleur ?',
+    title: 'Ai-je déjà cette couleur ?',
     message:
       'Saisissez le code du capuchon ou photographiez un échantillon pour le comparer à tous vos marqueurs.',
   },
@@ -15,15 +15,15 @@ export const buyCheck: typeof english = {
     message:
       'L’éclairage des magasins fausse les couleurs. S’il y a du papier blanc sur la photo, corrigez d’abord la lumière.',
   },
-  whichBrand: 'De quelle marque est-il ?',
-  whichMarker: 'De quel marqueur s’agit-il ?',
+  whichBrand: 'De quelle marque s’agit-il ?',
+  whichMarker: 'De quel marqueur s’agit-il ?',
   unknownCode:
     'Aucun marqueur du catalogue ne porte ce code ou ce nom. Vérifiez le capuchon ou scannez un échantillon.',
   inShop: 'En magasin',
   inPhoto: 'Sur la photo',
   yours: 'Le vôtre',
   verdicts: {
-    new: 'Celui-ci est nouveau pour vous',
+    new: 'Vous ne l’avez pas encore',
     duplicate: 'Vous en avez déjà un semblable',
     owned: 'Vous avez déjà ce marqueur',
   },
@@ -44,5 +44,5 @@ export const buyCheck: typeof english = {
   onWishlist: 'Dans la liste',
   bought: 'Je l’ai acheté',
   refilled: 'Je l’ai rechargé',
-  checkAnother: 'En vérifier un autre',
+  checkAnother: 'Suivant',
 };

@@ -28,7 +28,7 @@ export const charts: typeof english = {
   },
   print: 'Imprimer',
   printFailed: 'Impossible d’imprimer le nuancier. Réessayez.',
-  openReader: 'Lire une page',
+  openReader: 'Scanner',
   empty: {
     title: 'Pas encore de couleurs à imprimer',
     message:
@@ -40,10 +40,10 @@ export const charts: typeof english = {
       'Remplissez chaque case sans déborder. Une fois l’encre sèche, photographiez la page dans Nibwise avec ses quatre points.',
   },
   reader: {
-    title: 'Lire un nuancier',
+    title: 'Scanner un nuancier',
     printBlank: 'Imprimer un nuancier vierge',
     printedCharts: 'Vos nuanciers vierges',
-    progress: 'Mesures : {{measured}} sur {{total}}',
+    progress: 'Mesures : {{measured}} sur {{total}}',
     noCharts: {
       title: 'Commencez par un nuancier vierge',
       message:
@@ -68,14 +68,14 @@ export const charts: typeof english = {
       offMarks:
         'L’anneau s’accroche si vous le lâchez près d’un point. Sinon, prenez une photo plus proche et plus nette.',
       unknownPage:
-        'Vérifiez que les anneaux sont sur les points des coins, ou photographiez la page à plat de plus près. Un nuancier d’un autre téléphone nécessite sa sauvegarde.',
+        'Vérifiez que les anneaux sont sur les points des coins, ou photographiez la page à plat de plus près. Pour un nuancier créé sur un autre appareil, restaurez d’abord sa sauvegarde.',
     },
   },
   review: {
     legend: 'À gauche la couleur actuelle, à droite votre encre.',
     nothingRead: 'Aucune couleur n’a pu être lue',
-    skipped_one: '{{count}} case ignorée : {{codes}}',
-    skipped_other: '{{count}} cases ignorées : {{codes}}',
+    skipped_one: '{{count}} case ignorée : {{codes}}',
+    skipped_other: '{{count}} cases ignorées : {{codes}}',
     skipReasons: {
       empty: 'Pas d’encre, ou une encre trop pâle pour la distinguer du papier.',
       clipped:
@@ -87,9 +87,9 @@ export const charts: typeof english = {
     largeChanges_one: '{{count}} écart important',
     largeChanges_other: '{{count}} écarts importants',
     largeChangeHint:
-      'Était-ce le bon marqueur ? Un écart important n’est enregistré que si vous le cochez.',
+      'Était-ce le bon marqueur ? Un écart important n’est enregistré que si vous le cochez.',
     adjust: 'Photo',
-    save_one: 'Enregistrer {{count}} couleur',
-    save_other: 'Enregistrer {{count}} couleurs',
+    save_one: 'Valider {{count}} couleur',
+    save_other: 'Valider {{count}} couleurs',
   },
 };

@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Par code',
     lightness: 'Par clarté',
   },
-  showCount_one: 'Voir {{count}} marqueur',
-  showCount_other: 'Voir {{count}} marqueurs',
+  showCount_one: 'Afficher ({{count}})',
+  showCount_other: 'Afficher ({{count}})',
   empty: {
     title: 'Aucun marqueur pour l’instant – ajoutez-en',
     message: 'Choisissez un coffret entier en quelques gestes, ou cochez les marqueurs un à un.',

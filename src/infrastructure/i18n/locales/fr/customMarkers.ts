@@ -3,7 +3,7 @@ import type { customMarkers as english } from '../en/customMarkers';
 export const customMarkers: typeof english = {
   newTitle: 'Nouveau marqueur perso',
   editTitle: 'Modifier le marqueur perso',
-  preview: 'Aperçu : {{color}}',
+  preview: 'Aperçu : {{color}}',
   noColor: 'Pas encore de couleur',
   brandHint: 'Toute marque, au catalogue ou non',
   code: 'Code',
@@ -12,12 +12,13 @@ export const customMarkers: typeof english = {
   nameHint: 'Facultatif',
   hex: 'Couleur (hex)',
   hexHint: 'Saisissez-la ou prélevez-la sur une photo de votre échantillon',
-  saveAndNext: 'Enregistrer et suivant',
+  saveAndNext: 'Valider et suivant',
   saved: '{{code}} enregistré',
   deleted: '{{code}} supprimé',
-  removedButInUse: '{{code}} retiré. Vos palettes, recettes et votre journal gardent sa couleur.',
+  removedButInUse:
+    '{{code}} retiré. Vos palettes, vos recettes et votre journal gardent sa couleur.',
   inUse:
-    'Pour supprimer {{code}}, retirez-le d’abord de vos palettes, recettes et de votre journal.',
+    'Pour supprimer {{code}}, retirez-le d’abord de vos palettes, de vos recettes et de votre journal.',
   photo: {
     pick: 'Prélever sur une photo',
     hint: 'Touchez votre échantillon sur la photo. Pour une couleur plus fidèle, corrigez d’abord la lumière.',

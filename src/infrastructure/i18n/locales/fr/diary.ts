@@ -23,7 +23,7 @@ export const diary: typeof english = {
   editor: {
     editTitle: 'Modifier l’entrée',
     title: 'Titre',
-    titlePlaceholder: 'Qu’avez-vous dessiné ?',
+    titlePlaceholder: 'Qu’avez-vous dessiné ?',
     titleRequired: 'Donnez un titre à votre œuvre',
     notesPlaceholder: 'Papier, réussites, idées pour la prochaine fois',
     saved: 'Enregistré dans votre journal',
@@ -43,7 +43,7 @@ export const diary: typeof english = {
   },
   rating: {
     label: 'Votre appréciation',
-    value: '{{rating}} sur 5 étoiles',
+    value: 'Note : {{rating}} sur 5',
     clear: 'Retirer l’appréciation',
   },
   photos: {
@@ -52,7 +52,7 @@ export const diary: typeof english = {
     position: 'Photo {{number}} sur {{total}}',
     cover: 'Couverture',
     setCover: 'Utiliser en couverture',
-    privacy: 'Vos photos restent sur votre téléphone',
+    privacy: 'Vos photos restent sur votre appareil',
     limit:
       'Une entrée contient jusqu’à {{limit}} photos. Retirez-en une pour en ajouter une autre.',
     openHint: 'Ouvre la photo en plein écran',

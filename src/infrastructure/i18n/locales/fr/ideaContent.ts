@@ -6,7 +6,7 @@ export const ideaContent: typeof english = {
     summary:
       'Les traces naissent là où l’encre humide touche l’encre sèche. Gardez le bord humide et elles disparaissent.',
     steps: [
-      'Dessinez un carré de 4 cm et glissez un brouillon sous la page.',
+      'Dessinez un carré de 4 cm et glissez un brouillon sous la page.',
       'Partez d’un coin et coloriez en petits cercles qui se chevauchent.',
       'Avancez toujours le long du bord humide, sans cerner la forme avant.',
       'Laissez sécher et passez une seconde couche s’il reste des taches.',
@@ -18,11 +18,11 @@ export const ideaContent: typeof english = {
     steps: [
       'Dessinez un cube et couvrez ses trois faces d’une couche rapide.',
       'Attendez une minute, puis repassez sur les deux faces latérales.',
-      'Une fois sèches, ajoutez deux couches sur la face opposée à la lumière.',
+      'Quand elles sont sèches, ajoutez deux couches sur la face opposée à la lumière.',
     ],
   },
   wetBlend: {
-    title: 'Dégradé dans l’humide',
+    title: 'Dégradé sur encre humide',
     summary: 'Fondez des tons voisins en un dégradé doux tant que le papier est humide.',
     steps: [
       'Imbibez une courte bande avec le marqueur le plus clair.',
@@ -72,13 +72,13 @@ export const ideaContent: typeof english = {
     ],
   },
   blenderLifting: {
-    title: 'Éclaircir au mélangeur',
-    summary: 'Le mélangeur incolore repousse l’encre et laisse des taches claires au bord foncé.',
+    title: 'Éclaircir au blender',
+    summary: 'Le blender incolore repousse l’encre et laisse des taches claires au bord foncé.',
     steps: [
       'Remplissez une zone de la couleur claire, foncez le bas avec l’autre et laissez sécher.',
-      'Posez la pointe du mélangeur deux à cinq secondes pour chaque bulle.',
+      'Posez la pointe du blender deux à cinq secondes pour chaque bulle.',
       'Laissez sécher et recommencez sur celles que vous voulez plus claires.',
-      'Nettoyez la pointe du mélangeur sur un brouillon.',
+      'Nettoyez la pointe du blender sur un brouillon.',
     ],
   },
   fadeToWhite: {
@@ -86,10 +86,10 @@ export const ideaContent: typeof english = {
     summary:
       'Laissez une couleur pâle se perdre dans le papier, pour les ciels, la vapeur et les objets blancs.',
     steps: [
-      'Humidifiez au mélangeur incolore le côté qui restera blanc.',
+      'Humidifiez au blender incolore le côté qui restera blanc.',
       'Effilez la couleur la plus pâle depuis l’autre côté vers la zone humide.',
       'Renforcez le départ avec la seconde couleur et lissez avec la première.',
-      'Passez le mélangeur du blanc vers la couleur.',
+      'Passez le blender du blanc vers la couleur.',
     ],
   },
   greyUnderpainting: {
@@ -113,10 +113,10 @@ export const ideaContent: typeof english = {
     ],
   },
   stippling: {
-    title: 'Pointillé',
+    title: 'Pointillisme',
     summary: 'Créez des ombres douces et grenues avec de simples points.',
     steps: [
-      'Tenez le marqueur le plus clair à la verticale et pointillez la forme, moins près de la lumière.',
+      'Tenez le marqueur le plus clair à la verticale et couvrez la forme de points, plus espacés vers la lumière.',
       'Pointillez la moitié ombrée avec le ton moyen.',
       'Serrez les points foncés au bord de l’ombre. Touchez brièvement, car l’encre diffuse sous la pointe.',
     ],
@@ -126,7 +126,7 @@ export const ideaContent: typeof english = {
     summary: 'Une base, un rose et deux ombres donnent chaleur et volume à un visage.',
     steps: [
       'Remplissez le visage du ton de base en laissant les yeux blancs.',
-      'Dans l’humide, ombrez sous les cheveux, le nez et le menton avec le deuxième ton.',
+      'Sur l’encre encore humide, ombrez sous les cheveux, le nez et le menton avec le deuxième ton.',
       'Tapotez le rose sur les joues et adoucissez les bords avec la base.',
       'À sec, ajoutez des touches du ton le plus foncé. Pour une peau plus sombre, prenez-le comme base.',
     ],
@@ -155,7 +155,7 @@ export const ideaContent: typeof english = {
     title: 'Métal poli',
     summary: 'L’éclat vient du ton le plus sombre placé juste à côté du blanc.',
     steps: [
-      'Dessinez une boîte de conserve et tirez des bandes gris clair au biseau, en en laissant une blanche.',
+      'Dessinez une boîte de conserve et tirez des bandes gris clair à la pointe biseautée, en en laissant une blanche.',
       'Ajoutez des bandes plus étroites de gris moyen et laissez sécher.',
       'Passez le gris le plus foncé contre la bande blanche et sur le bord opposé.',
       'Soulignez le rebord au stylo gel blanc.',
@@ -165,7 +165,7 @@ export const ideaContent: typeof english = {
     title: 'Veines du bois',
     summary: 'Pour une fois, les traces sont exactement ce qu’il faut.',
     steps: [
-      'Tirez le brun le plus clair au biseau le long de chaque planche, en chevauchant les traits.',
+      'Tirez le brun le plus clair à la pointe biseautée le long de chaque planche, en traits qui se chevauchent.',
       'À sec, dessinez un nœud entouré de longues lignes ondulées avec le brun moyen.',
       'Réservez la pointe du plus foncé aux joints et au cœur du nœud.',
     ],
@@ -196,13 +196,13 @@ export const ideaContent: typeof english = {
     steps: [
       'Tracez à la règle le contour d’une pierre et divisez-la en triangles.',
       'Laissez une facette blanche et remplissez les autres du ton le plus clair.',
-      'Posez les tons foncés sur l’encre sèche, sans deux voisines identiques.',
+      'Posez les tons foncés sur l’encre sèche, sans que deux facettes voisines soient identiques.',
       'Repassez quelques arêtes au stylo gel blanc.',
     ],
   },
   sunset: {
     title: 'Couchant en quatre couleurs',
-    summary: 'Montez depuis l’horizon et chevauchez chaque bande tant qu’elle est humide.',
+    summary: 'Montez depuis l’horizon en empiétant sur chaque bande tant qu’elle est humide.',
     steps: [
       'Tracez un cadre de la taille d’une carte à jouer et posez le jaune à l’horizon.',
       'Ajoutez l’orange, le rose et le violet en fondant chaque raccord avec la couleur la plus claire.',
@@ -263,7 +263,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Coloriez le poisson en orange clair et effilez l’orange soutenu sur le dos et les nageoires.',
       'Laissez sécher, puis remplissez l’eau de bleu pâle sans toucher le poisson.',
-      'Ajoutez des rides et une ombre en bleu soutenu. Évitez les superpositions, qui ternissent.',
+      'Ajoutez des ondulations et une ombre en bleu soutenu. Évitez les superpositions, qui ternissent.',
     ],
   },
   galaxy: {
@@ -281,18 +281,18 @@ export const ideaContent: typeof english = {
     summary: 'Créez la distance avec quatre crêtes, de plus en plus foncées vers l’avant.',
     steps: [
       'Dessinez quatre lignes de crête qui se chevauchent.',
-      'Remplissez la plus lointaine du marqueur le plus pâle et estompez sa base au mélangeur.',
+      'Remplissez la plus lointaine du marqueur le plus pâle et estompez sa base au blender.',
       'Laissez sécher chaque crête, foncez la suivante et estompez-la avec le marqueur précédent.',
       'Ajoutez de petits sapins sur la crête la plus proche.',
     ],
   },
   succulent: {
     title: 'Succulente rosée',
-    summary: 'Exercez un petit dégradé du vert au rose sur chaque feuille.',
+    summary: 'Travaillez un petit dégradé du vert au rose sur chaque feuille.',
     steps: [
       'Dessinez une rosette en partant du centre.',
       'Feuille par feuille, posez le vert pâle et foncez la base avec le vert moyen.',
-      'Dans l’humide, effilez le rose depuis la pointe.',
+      'Sur l’encre encore humide, effilez le rose depuis la pointe.',
       'Remplissez les creux entre les feuilles avec le vert le plus foncé.',
     ],
   },
@@ -337,7 +337,7 @@ export const ideaContent: typeof english = {
   },
   tilePattern: {
     title: 'Carreau du jour',
-    summary: 'Changez quatre marqueurs pris au hasard en un motif qui semble voulu.',
+    summary: 'Transformez quatre marqueurs pris au hasard en un motif qui semble voulu.',
     steps: [
       'Tracez une grille de quatre cases sur quatre, avec dans chacune un quart de cercle tourné autrement.',
       'Choisissez une couleur principale, deux secondaires et un accent.',
@@ -351,7 +351,7 @@ export const ideaContent: typeof english = {
       'Dessinez un scarabée et réservez un long reflet blanc sur chaque élytre.',
       'Cerclez les reflets de vert anis, puis d’émeraude, de bleu et de violet.',
       'Fondez chaque raccord avec la couleur la plus claire.',
-      'Sur l’encre sèche, dessinez pattes et antennes au feutre fin.',
+      'Sur l’encre sèche, dessinez pattes et antennes au fineliner.',
     ],
   },
   jellyfish: {
@@ -377,8 +377,8 @@ export const ideaContent: typeof english = {
     title: 'Petite devanture',
     summary: 'Croquez votre boutique préférée en cinq marqueurs et quelques traits libres.',
     steps: [
-      'Dessinez la façade au feutre fin résistant à l’alcool et laissez sécher cinq minutes.',
-      'Posez le mur, la porte et le store rayé au biseau.',
+      'Dessinez la façade au fineliner résistant à l’alcool et laissez sécher cinq minutes.',
+      'Posez le mur, la porte et le store rayé à la pointe biseautée.',
       'Remplissez les vitres de la couleur la plus foncée en laissant des éclats obliques.',
       'Passez un glacis gris sous le store et les appuis de fenêtre.',
     ],

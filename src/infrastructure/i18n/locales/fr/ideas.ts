@@ -41,13 +41,13 @@ export const ideas: typeof english = {
   steps: 'Étapes',
   yourMarkers: 'Vos marqueurs',
   missingMarkers_one:
-    'Il vous manque {{count}} marqueur pour cette idée. Superposez des couches sèches pour foncer.',
+    'Il vous manque {{count}} marqueur pour cette idée. Superposez les couches à sec pour foncer.',
   missingMarkers_other:
-    'Il vous manque {{count}} marqueurs pour cette idée. Superposez des couches sèches pour foncer.',
+    'Il vous manque {{count}} marqueurs pour cette idée. Superposez les couches à sec pour foncer.',
   extraTools: {
-    blender: 'Il vous faut aussi un mélangeur incolore.',
+    blender: 'Il vous faut aussi un blender incolore.',
     whitePen: 'Il vous faut aussi un stylo gel blanc.',
-    fineliner: 'Il vous faut aussi un feutre fin résistant à l’alcool.',
+    fineliner: 'Il vous faut aussi un fineliner résistant à l’alcool.',
   },
   savePalette: 'Enregistrer la palette',
   openSavedPalette: 'Ouvrir la palette enregistrée',

@@ -5,12 +5,12 @@ export const importExport: typeof english = {
   reading: 'Lecture de votre liste…',
   formats: {
     csv: 'Tableau CSV',
-    text: 'Liste en texte',
+    text: 'Liste texte',
   },
   import: {
     title: 'Importer',
     chooseFile: 'Choisir un fichier',
-    chooseFileHint: 'Un tableau CSV ou une liste en texte',
+    chooseFileHint: 'Un tableau CSV ou une liste au format texte',
     paste: 'Coller une liste',
     pasteHint: 'Des codes ou des cellules que vous avez copiés',
     note: 'Vous voyez d’abord un aperçu. Un import ne retire jamais de marqueur.',
@@ -26,7 +26,7 @@ export const importExport: typeof english = {
     format: 'Format',
     hints: {
       csv: 'Pour les tableurs, avec niveaux d’encre et notes.',
-      text: 'Pour les messages : codes par gamme, sans encre ni notes.',
+      text: 'Pour les messages : codes par gamme, sans encre ni notes.',
     },
     saveFile: 'Enregistrer dans un fichier',
     saved: 'Fichier enregistré',
@@ -46,16 +46,17 @@ export const importExport: typeof english = {
       owned: 'Vous n’avez encore aucun de ces marqueurs.',
       rejected: 'Toutes les lignes ont été reconnues.',
     },
-    unownedCount_one: '{{count}} ligne est ignorée, car elle n’est pas marquée comme possédée.',
+    unownedCount_one:
+      '{{count}} ligne est ignorée, car la liste n’indique pas que vous avez ce marqueur.',
     unownedCount_other:
-      '{{count}} lignes sont ignorées, car elles ne sont pas marquées comme possédées.',
+      '{{count}} lignes sont ignorées, car la liste n’indique pas que vous avez ces marqueurs.',
     customMarker: 'Marqueur perso',
-    changesTo: 'Devient : {{values}}',
+    changesTo: 'Devient : {{values}}',
     line: 'Ligne {{lineNumber}}',
     addAsCustom: 'Ajouter comme marqueur perso',
     addAllAsCustom: 'Ajouter {{total}} marqueurs perso',
-    confirm_one: 'Importer {{count}} marqueur',
-    confirm_other: 'Importer {{count}} marqueurs',
+    confirm_one: 'Importer ({{count}})',
+    confirm_other: 'Importer ({{count}})',
     noChanges: 'Rien à importer',
     imported_one: '{{count}} marqueur importé',
     imported_other: '{{count}} marqueurs importés',
@@ -64,7 +65,7 @@ export const importExport: typeof english = {
   },
   choices: {
     choose: 'Choisir',
-    brand: 'De quelle marque s’agit-il ?',
+    brand: 'De quelle marque s’agit-il ?',
     brandHint: 'Pour les codes sans marque',
     series: 'Gamme {{brand}}',
     seriesHint: 'Pour les codes sans gamme',
@@ -74,15 +75,15 @@ export const importExport: typeof english = {
   failures: {
     empty:
       'Aucun code trouvé. Copiez d’abord une liste ou choisissez un fichier qui en contient une.',
-    tooLarge: 'Cette liste dépasse {{megabytes}} Mo. Divisez-la et importez chaque partie.',
+    tooLarge: 'Cette liste dépasse {{megabytes}} Mo. Divisez-la et importez chaque partie.',
     tooManyRows:
       'Cette liste compte plus de {{rowLimit}} lignes. Divisez-la et importez chaque partie.',
     notUtf8:
-      'Ce fichier n’est pas du texte UTF-8. Dans votre tableur, enregistrez-le en « CSV UTF-8 » et réessayez.',
+      'Ce fichier n’est pas du texte UTF-8. Dans votre tableur, enregistrez-le en « CSV UTF-8 » et réessayez.',
     unreadable:
       'Impossible de lire la liste. Si elle est dans le cloud, téléchargez-la d’abord et réessayez.',
     missingCodeColumn:
-      'Aucune colonne ne s’intitule « Code ». Ajoutez des en-têtes comme Marque, Gamme et Code au-dessus de vos marqueurs.',
+      'Aucune colonne ne s’intitule « Code ». Ajoutez des en-têtes comme Marque, Gamme et Code au-dessus de vos marqueurs.',
     invalidQuotes:
       'La ligne {{lineNumber}} contient un guillemet isolé ou non fermé. Corrigez-la et réessayez.',
     lineTooLong:
@@ -91,13 +92,13 @@ export const importExport: typeof english = {
   rejections: {
     missingCode: 'Cette ligne n’a pas de code.',
     missingBrand: 'La marque manque. Choisissez-la ci-dessus.',
-    unknownBrand: 'La marque « {{value}} » n’est pas au catalogue.',
-    unknownSeries: 'La gamme « {{value}} » n’est pas au catalogue de cette marque.',
-    unknownCode: 'Le code « {{value}} » n’est pas au catalogue de cette marque.',
-    codeInOtherSeries: 'Le catalogue n’a « {{value}} » que dans une autre gamme de cette marque.',
+    unknownBrand: 'La marque « {{value}} » n’est pas au catalogue.',
+    unknownSeries: 'La gamme « {{value}} » n’est pas au catalogue de cette marque.',
+    unknownCode: 'Le code « {{value}} » n’est pas au catalogue de cette marque.',
+    codeInOtherSeries: 'Le catalogue n’a « {{value}} » que dans une autre gamme de cette marque.',
     unknownInkLevel:
-      '« {{value}} » n’est pas un niveau d’encre. Utilisez Plein, Presque vide ou Sec.',
-    unknownOwnership: '« {{value}} » n’indique pas si vous l’avez. Utilisez un nombre, oui ou non.',
+      '« {{value}} » n’est pas un niveau d’encre. Utilisez Plein, Presque vide ou Sec.',
+    unknownOwnership: '« {{value}} » n’indique pas si vous l’avez. Utilisez un nombre, oui ou non.',
     noteTooLong: 'La note de recharge dépasse {{noteLimit}} caractères.',
     extraCells:
       'Cette ligne a plus de cellules que d’en-têtes. Mettez entre guillemets le texte contenant une virgule ou un point-virgule.',

@@ -19,7 +19,7 @@ export const markerDetail: typeof english = {
     title: 'Mélange',
     change: 'Changer de marqueur',
     pickerTitle: 'Mélanger {{code}} avec',
-    result: 'Avec {{marker}} : environ {{hex}}. Testez sur un brouillon.',
+    result: 'Avec {{marker}} : environ {{hex}}. Testez sur un brouillon.',
     empty: 'Ajoutez vos autres marqueurs pour voir leur mélange avec celui-ci.',
   },
   alternatives: 'Alternatives les plus proches',
@@ -27,7 +27,7 @@ export const markerDetail: typeof english = {
   equivalents: 'Dans les autres marques',
   notes: {
     blender:
-      'Un mélangeur n’a pas de couleur. Il adoucit les bords et éclaircit l’encre ; il n’entre donc pas dans les comparaisons.',
+      'Un blender n’a pas de couleur. Il adoucit les bords et éclaircit l’encre ; il n’entre donc pas dans les comparaisons.',
     fluorescent: 'L’encre fluo est plus vive sur papier que sur n’importe quel écran.',
     metallic: 'L’écran ne montre que la couleur de base de l’encre métallisée, pas son éclat.',
     unknown:

@@ -4,8 +4,8 @@ export const markers: typeof english = {
   brand: 'Marque',
   series: 'Gamme',
   ink: 'Encre',
-  owned: 'Possédé',
-  notOwned: 'Non possédé',
+  owned: 'Déjà à vous',
+  notOwned: 'Hors collection',
   measured: 'Mesuré',
   estimate: 'Estimation',
   unknown: 'Marqueur inconnu',
@@ -14,7 +14,7 @@ export const markers: typeof english = {
   allDry: 'Tous vos marqueurs sont notés comme secs. Rechargez-en ou ajoutez-en de nouveaux.',
   searchPlaceholder: 'Code, nom ou #hex',
   searchHint:
-    'Essayez un code comme B24, un nom, une couleur comme « vert » ou une valeur hex comme #3A7BD5.',
+    'Essayez un code comme B24, un nom, une couleur comme « vert » ou une valeur hex comme #3A7BD5.',
   added: '{{code}} ajouté',
   removed: '{{code}} retiré',
   markerCount_one: '{{count}} marqueur',
@@ -64,7 +64,7 @@ export const markers: typeof english = {
     pink: 'rose roses',
     brown: 'brun bruns marron',
     grey: 'gris grise',
-    colorless: 'incolore incolores mélangeur',
+    colorless: 'incolore incolores blender mélangeur',
   },
   scopes: {
     owned: 'Mes marqueurs',

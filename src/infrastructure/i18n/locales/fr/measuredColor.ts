@@ -4,7 +4,7 @@ export const measuredColor: typeof english = {
   title: 'Mesurer {{code}}',
   offer: {
     title: 'Mesurer la couleur réelle',
-    withPhoto: 'Deux touchers sur la photo de votre échantillon',
+    withPhoto: 'Deux appuis sur la photo de votre échantillon',
     withoutPhoto: 'Photographiez un échantillon pour plus de justesse',
   },
   intro: {
@@ -15,24 +15,25 @@ export const measuredColor: typeof english = {
   },
   newPhoto: 'Nouvelle photo',
   paper: {
-    title: 'Étape 1 sur 2 : touchez le papier',
+    title: 'Étape 1 sur 2 : touchez le papier',
     message: 'Choisissez du papier nu juste à côté de l’échantillon.',
-    redo: 'Rechoisir le papier',
+    redo: 'Revenir au papier',
   },
   ink: {
-    title: 'Étape 2 sur 2 : touchez l’encre',
+    title: 'Étape 2 sur 2 : touchez l’encre',
     message: 'Choisissez une zone uniforme, loin des bords.',
   },
   empty: {
     title: 'On dirait du papier nu',
-    message: 'Touchez l’encre. Si vous l’aviez touchée en premier, rechoisissez le papier.',
+    message:
+      'Touchez l’encre. Si vous l’aviez touchée en premier, choisissez de nouveau le papier.',
   },
   largeChange: {
     title: 'Écart important',
     message: 'Vérifiez que c’est le bon échantillon et que vous avez d’abord touché du papier nu.',
   },
-  entered: 'Saisi',
-  difference: 'Écart : {{deltaE}}',
+  entered: 'Saisie',
+  difference: 'Écart : {{deltaE}}',
   saveHint: 'Une fois enregistrée, votre couleur mesurée s’applique partout.',
   save: 'Enregistrer la couleur mesurée',
   saved_one: '{{count}} couleur mesurée enregistrée',

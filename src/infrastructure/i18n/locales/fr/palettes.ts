@@ -1,15 +1,15 @@
 import type { palettes as english } from '../en/palettes';
 
 export const palettes: typeof english = {
-  saved: '« {{name}} » enregistrée dans Palettes',
-  deleted: '« {{name}} » supprimée',
+  saved: '« {{name}} » enregistrée dans Palettes',
+  deleted: '« {{name}} » supprimée',
   save: 'Enregistrer la palette',
   rename: 'Renommer',
   duplicate: 'Dupliquer',
-  shareAsText: 'Partager en texte',
-  copyAsText: 'Copier en texte',
+  shareAsText: 'Partager au format texte',
+  copyAsText: 'Copier au format texte',
   minMarkerCount:
-    'Les palettes sont composées avec vos propres marqueurs. Il vous faut au moins {{limit}} couleurs ayant de l’encre.',
+    'Les palettes sont composées avec vos propres marqueurs. Il vous faut au moins {{limit}} couleurs qui ont encore de l’encre.',
   sources: {
     scheme: 'Harmonie',
     scene: 'Scène',
@@ -71,8 +71,8 @@ export const palettes: typeof english = {
   },
   draft: {
     status: 'Brouillon non enregistré',
-    title: 'Reprendre le brouillon ?',
-    message: '« {{name}} » contient des modifications non enregistrées.',
+    title: 'Reprendre le brouillon ?',
+    message: '« {{name}} » contient des modifications non enregistrées.',
     continue: 'Reprendre',
   },
   picker: {
@@ -109,9 +109,9 @@ export const palettes: typeof english = {
   notes: {
     tooFewMarkers: 'Ajoutez des marqueurs pour créer des palettes',
     allLocked: 'Toutes les couleurs sont verrouillées. Déverrouillez-en une pour régénérer.',
-    noAlternative: 'Aucun autre de vos marqueurs ne convient : il n’y a rien à régénérer.',
+    noAlternative: 'Aucun autre de vos marqueurs ne convient : il n’y a rien à régénérer.',
     greyBase:
-      'Un gris n’a pas de teinte : chaque harmonie donne des gris plus clairs et plus foncés.',
+      'Un gris n’a pas de teinte : chaque harmonie donne des gris plus clairs et plus foncés.',
   },
   vision: {
     chip: 'Vision',
@@ -143,21 +143,21 @@ export const palettes: typeof english = {
     label: 'Texte de la palette',
     hint: 'Vous pouvez coller le message entier',
     emptyClipboard: 'Le presse-papiers ne contient pas de texte',
-    fallback: 'Le plus proche de {{code}} (inconnu)',
+    fallback: 'Remplace {{code}} (inconnu)',
     empty: {
-      title: 'Vous avez reçu une palette ?',
+      title: 'Vous avez reçu une palette ?',
       message:
         'Collez son texte pour voir ses marqueurs, et ceux que vous avez, avant de l’enregistrer.',
     },
     errors: {
       textTooLong: 'Ce texte est trop long. Utilisez au plus {{textLimit}} caractères.',
-      missingHeader: 'Aucune palette trouvée. Incluez la ligne qui commence par « PALETTE v1| ».',
+      missingHeader: 'Aucune palette trouvée. Incluez la ligne qui commence par « PALETTE v1| ».',
       multipleHeaders: 'Ce texte contient plusieurs palettes. Collez-les une par une.',
       newerVersion:
-        'Cette palette vient d’une version plus récente de Nibwise. Mettez l’app à jour pour l’importer.',
+        'Cette palette vient d’une version plus récente de Nibwise. Mettez l’application à jour pour l’importer.',
       nameTooLong: 'Le nom de la palette est trop long. Limitez-le à {{nameLimit}} caractères.',
       noColors:
-        'Aucune couleur trouvée. Il faut une ligne par couleur : marque-gamme:CODE|#RRGGBB.',
+        'Aucune couleur trouvée. Il faut une ligne par couleur : marque-gamme:CODE|#RRGGBB.',
     },
     skipped: {
       malformed_one: '{{count}} ligne illisible ignorée.',
@@ -167,9 +167,9 @@ export const palettes: typeof english = {
       overLimit_one: '{{count}} couleur au-delà de la limite de {{limit}} ignorée.',
       overLimit_other: '{{count}} couleurs au-delà de la limite de {{limit}} ignorées.',
       unmatched_one:
-        '{{count}} code inconnu ignoré : il ne vous reste aucun marqueur pour le remplacer.',
+        '{{count}} code inconnu ignoré : il ne vous reste aucun marqueur pour le remplacer.',
       unmatched_other:
-        '{{count}} codes inconnus ignorés : il ne vous reste aucun marqueur pour les remplacer.',
+        '{{count}} codes inconnus ignorés : il ne vous reste aucun marqueur pour les remplacer.',
     },
   },
 };

@@ -1,8 +1,8 @@
 import type { photoPlan as english } from '../en/photoPlan';
 
 export const photoPlan: typeof english = {
-  open: 'La voir avec mes marqueurs',
-  title: 'Plan de la photo',
+  open: 'Voir avec mes marqueurs',
+  title: 'Mise en couleur',
   views: {
     photo: 'Photo',
     markers: 'Avec mes marqueurs',
@@ -13,5 +13,5 @@ export const photoPlan: typeof english = {
   more: 'Plus de marqueurs',
   share: '{{percent}} %',
   highlight: 'Où appliquer {{code}}',
-  save: 'En palette',
+  save: 'Enregistrer',
 };

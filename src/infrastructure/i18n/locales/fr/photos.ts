@@ -17,7 +17,7 @@ export const photos: typeof english = {
   permission: {
     title: 'L’accès à l’appareil photo est désactivé',
     message:
-      'Nibwise a besoin de l’appareil photo pour photographier des couleurs. Les photos ne quittent jamais votre appareil. Autorisez-le dans les réglages ou choisissez une photo existante.',
+      'Nibwise a besoin de l’appareil photo pour photographier des couleurs. Les photos ne quittent jamais votre appareil. Autorisez l’accès dans les réglages ou choisissez une photo existante.',
     openSettings: 'Ouvrir les réglages',
   },
   sampler: {

@@ -33,7 +33,7 @@ export const recipes: typeof english = {
   editor: {
     editTitle: 'Modifier la recette',
     titleLabel: 'Titre',
-    titleHint: 'Par exemple « Peau dorée »',
+    titleHint: 'Par exemple « Peau dorée »',
     titleRequired: 'Donnez un titre à la recette',
     stepsHint: 'Quoi poser en premier, et où',
     addPhoto: 'Ajouter une photo',

@@ -4,7 +4,7 @@ export const settings: typeof english = {
   title: 'Réglages',
   appearance: 'Apparence',
   language: 'Langue',
-  systemLanguage: 'Comme l’appareil',
+  systemLanguage: 'Langue de l’appareil',
   theme: 'Thème',
   themes: {
     system: 'Système',
@@ -22,10 +22,10 @@ export const settings: typeof english = {
     },
     accuracy: {
       title: 'Les couleurs sont approximatives',
-      body: 'La plupart des couleurs viennent des nuanciers des fabricants, pas de l’encre réelle. Le papier, les couches et l’écran changent le rendu : faites un essai d’abord.',
+      body: 'La plupart des couleurs viennent des nuanciers des fabricants, pas de l’encre réelle. Le papier, les couches et l’écran changent le rendu : faites un essai d’abord.',
     },
     privacy: {
-      title: 'Confidentiel',
+      title: 'Vie privée',
       body: 'Votre collection, vos photos et vos palettes restent sur cet appareil. Ni compte, ni publicité, ni pistage.',
     },
     license: {

@@ -29,7 +29,7 @@ export const shopping: typeof english = {
     refilled: '{{code}} est de nouveau plein',
   },
   buyNext: {
-    hint: 'Ce qui apporte le plus à votre collection, le meilleur en premier.',
+    hint: 'Ce qui enrichirait le plus votre collection, par ordre d’intérêt.',
     loading: 'Comparaison de {{brand}} avec vos marqueurs…',
     nearest: {
       noGoodMatch: 'Vous n’avez rien de semblable.',

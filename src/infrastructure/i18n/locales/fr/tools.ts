@@ -13,7 +13,7 @@ export const tools: typeof english = {
     },
     Translator: {
       title: 'Traducteur de recettes',
-      hint: 'Suivez tout tutoriel avec vos marqueurs',
+      hint: 'Adaptez un tutoriel à vos marqueurs',
     },
     Blends: {
       title: 'Dégradés',
@@ -21,11 +21,11 @@ export const tools: typeof english = {
     },
     Recipes: {
       title: 'Recettes',
-      hint: 'Vos mélanges enregistrés, pas à pas',
+      hint: 'Vos dégradés enregistrés, pas à pas',
     },
     BuyCheck: {
       title: 'Avant d’acheter',
-      hint: 'Ai-je déjà cette couleur ?',
+      hint: 'Ai-je déjà cette couleur ?',
     },
     ShoppingList: {
       title: 'Liste d’achats',
@@ -33,14 +33,14 @@ export const tools: typeof english = {
     },
     SwatchChart: {
       title: 'Nuancier',
-      hint: 'Imprimez-le rempli ou vierge',
+      hint: 'Imprimez-le en couleur ou vierge',
     },
     ChartReader: {
-      title: 'Lire un nuancier',
+      title: 'Scanner un nuancier',
       hint: 'Mesurez vos vraies encres sur une photo',
     },
     CustomMarkerEditor: {
-      title: 'Ajouter un marqueur personnalisé',
+      title: 'Ajouter un marqueur perso',
       hint: 'Pour une marque absente du catalogue',
     },
     ImportExport: {

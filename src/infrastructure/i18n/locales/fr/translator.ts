@@ -3,7 +3,7 @@ import type { translator as english } from '../en/translator';
 export const translator: typeof english = {
   title: 'Traducteur de recettes',
   source: {
-    any: 'De toute marque',
+    any: 'Toutes marques',
     brand: 'Depuis {{brand}}',
     detect: 'Détecter dans le texte',
   },
@@ -26,11 +26,11 @@ export const translator: typeof english = {
     message:
       'Collez-le tel quel. Nibwise repère les codes et choisit votre marqueur le plus proche pour chaque étape.',
     tryExample: 'Essayer un exemple',
-    example: 'Peau : E11, E13 et E15\nÉcharpe : B02 / B05 / B18',
+    example: 'Peau : E11, E13 et E15\nÉcharpe : B02 / B05 / B18',
   },
   noMarkers: {
     title: 'Aucun marqueur vers lequel traduire',
-    message: 'Ajoutez vos marqueurs pour suivre tout tutoriel avec vos propres couleurs.',
+    message: 'Ajoutez vos marqueurs pour suivre n’importe quel tutoriel avec vos propres couleurs.',
   },
   noCodes: {
     title: 'Aucun marqueur trouvé',
@@ -42,11 +42,11 @@ export const translator: typeof english = {
   tooManyMarkers:
     'Cette recette compte plus de {{limit}} marqueurs. Traduisez-la en plusieurs fois.',
   ambiguous: {
-    title: 'Pour quelle marque est cette recette ?',
+    title: 'Pour quelle marque est cette recette ?',
     message: 'Elle correspond à plusieurs marques aux couleurs différentes.',
   },
   numbering: {
-    title: 'Codes Ohuhu anciens ou actuels ?',
+    title: 'Codes Ohuhu anciens ou actuels ?',
     message: 'La nouvelle numérotation d’Ohuhu a changé la couleur de {{codes}}.',
     current: 'Codes actuels',
     old: 'Anciens codes',
@@ -55,7 +55,7 @@ export const translator: typeof english = {
     title_one: '{{count}} code non reconnu',
     title_other: '{{count}} codes non reconnus',
     message: 'Touchez un code pour indiquer son marqueur.',
-    question: 'Quel marqueur est {{code}} ?',
+    question: 'À quel marqueur correspond {{code}} ?',
     search: 'Chercher dans le catalogue',
   },
   missing: {
@@ -79,5 +79,5 @@ export const translator: typeof english = {
     missing: 'Pas encore de marqueur pour {{source}}',
     original: 'Recette d’origine',
   },
-  resetReplacements: 'Revenir aux meilleures correspondances',
+  resetReplacements: 'Revenir aux meilleurs choix',
 };
