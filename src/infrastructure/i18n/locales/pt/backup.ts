@@ -36,12 +36,12 @@ export const backup: typeof english = {
     before: 'Agora',
     after: 'Depois',
     row: '{{label}}: {{currentCount}} agora, {{restoredCount}} depois',
-    replace: 'Substituir meus dados',
+    replace: 'Substituir dados',
   },
   contents: {
     settings: 'Ajustes',
     ownedMarkers: 'Marcadores',
-    customMarkers: 'Marcadores personalizados',
+    customMarkers: 'Marcadores próprios',
     measuredColors: 'Cores medidas',
     palettes: 'Paletas',
     paletteDrafts: 'Rascunho de paleta',
@@ -75,9 +75,9 @@ export const backup: typeof english = {
       'Este backup foi feito por uma versão mais nova do Nibwise. Atualize o app para restaurá-lo.',
     unsafePath:
       'Este backup aponta para um arquivo fora da pasta de fotos, por isso não é seguro abri-lo.',
-    archiveTooLarge: 'Um backup pode ter no máximo 4 GB.',
+    archiveTooLarge: 'Um backup pode ter no máximo 4 GB.',
     tooManyEntries: 'Um backup pode ter no máximo 20.000 arquivos.',
-    documentTooLarge: 'Um backup pode ter no máximo 20 MB de dados, sem contar as fotos.',
+    documentTooLarge: 'Um backup pode ter no máximo 20 MB de dados, sem contar as fotos.',
     insufficientSpace: 'Não há espaço suficiente neste aparelho. Libere espaço e tente de novo.',
     clipboardTooSmall: 'Seus dados não cabem na área de transferência. Faça o backup em um zip.',
     unexpected:

@@ -8,7 +8,7 @@ export const blends: typeof english = {
   saveRecipe: 'Salvar receita',
   completes: 'Completaria este degradê',
   recipeSteps:
-    '1. Preencha toda a forma com {{light}}.\n2. Ainda úmido, aplique {{dark}} nas sombras.\n3. Suavize a borda com {{mid}}.\n4. Passe {{light}} sobre tudo de novo.',
+    '1. Preencha toda a forma com {{light}}.\n2. Com a tinta ainda úmida, aplique {{dark}} nas sombras.\n3. Suavize a borda com {{mid}}.\n4. Passe {{light}} sobre tudo de novo.',
   empty: {
     title: 'Ainda não há degradês aqui',
     message: 'Um degradê precisa de marcadores claros e escuros de matiz parecido.',

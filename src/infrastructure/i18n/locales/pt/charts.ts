@@ -1,7 +1,7 @@
 import type { charts as english } from '../en/charts';
 
 export const charts: typeof english = {
-  title: 'Cartela de amostras',
+  title: 'Cartela de cores',
   chartNumber: 'Cartela {{number}}',
   pageNumber: 'Página {{number}} de {{total}}',
   pageCount_one: '{{count}} página',
@@ -37,7 +37,7 @@ export const charts: typeof english = {
   sheet: {
     footer: 'Nibwise · {{page}}',
     instruction:
-      'Preencha cada quadro e deixe os espaços em branco. Com a tinta seca, fotografe a página no Nibwise com os quatro pontos.',
+      'Pinte cada quadrado sem sair da borda. Com a tinta seca, fotografe a página no Nibwise com os quatro pontos à vista.',
   },
   reader: {
     title: 'Ler uma cartela',
@@ -47,7 +47,7 @@ export const charts: typeof english = {
     noCharts: {
       title: 'Comece com uma cartela em branco',
       message:
-        'Imprima, pinte os quadros e fotografe cada página. O Nibwise passa a usar sua tinta real em vez das cartelas dos fabricantes.',
+        'Imprima, pinte os quadrados e fotografe cada página. O Nibwise passa a usar sua tinta real em vez das cartelas dos fabricantes.',
     },
     intro: {
       title: 'Fotografe uma página pintada',
@@ -64,18 +64,18 @@ export const charts: typeof english = {
     },
     messages: {
       aligned:
-        'Página reconhecida. Confira se a grade está sobre os quadros e arraste um anel para corrigir.',
+        'Página reconhecida. Confira se a grade está sobre os quadrados e arraste um anel para corrigir.',
       offMarks:
         'O anel encaixa ao soltar perto do ponto de um canto. Se não encaixar, tire uma foto mais próxima e nítida.',
       unknownPage:
-        'Confira se os anéis estão nos pontos dos cantos ou fotografe a página plana mais de perto. Uma cartela de outro celular precisa do backup dele.',
+        'Confira se os anéis estão nos pontos dos cantos ou fotografe a página plana mais de perto. Uma cartela de outro aparelho precisa do backup dele.',
     },
   },
   review: {
     legend: 'À esquerda, a cor atual; à direita, sua tinta.',
     nothingRead: 'Nenhuma cor pôde ser lida',
-    skipped_one: '{{count}} quadro ignorado: {{codes}}',
-    skipped_other: '{{count}} quadros ignorados: {{codes}}',
+    skipped_one: '{{count}} quadrado ignorado: {{codes}}',
+    skipped_other: '{{count}} quadrados ignorados: {{codes}}',
     skipReasons: {
       empty: 'Sem tinta, ou tinta clara demais para distinguir do papel.',
       clipped:

@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Por código',
     lightness: 'Por luminosidade',
   },
-  showCount_one: 'Mostrar {{count}} marcador',
-  showCount_other: 'Mostrar {{count}} marcadores',
+  showCount_one: 'Mostrar {{count}}',
+  showCount_other: 'Mostrar {{count}}',
   empty: {
     title: 'Nenhum marcador ainda – adicione alguns',
     message: 'Escolha um kit inteiro com poucos toques ou marque um por um.',

@@ -7,7 +7,7 @@ export const diary: typeof english = {
   empty: {
     title: 'Comece seu diário de desenho',
     message:
-      'Guarde uma foto de cada obra com os marcadores que usou para sempre reencontrar essas cores.',
+      'Guarde uma foto de cada obra com os marcadores que usou e reencontre essas cores quando quiser.',
   },
   placeholder: {
     title: 'Suas obras, de perto',
@@ -37,7 +37,7 @@ export const diary: typeof english = {
   hours: {
     label: 'Horas dedicadas',
     value: '{{hours}} h',
-    hint: 'Opcional. Uma hora e meia é {{example}}.',
+    hint: 'Opcional. Para uma hora e meia, digite {{example}}.',
     malformed: 'Digite um número como 2 ou {{example}}, com no máximo duas casas decimais',
     tooLarge: 'Digite no máximo {{limit}} horas',
   },
@@ -52,7 +52,7 @@ export const diary: typeof english = {
     position: 'Foto {{number}} de {{total}}',
     cover: 'Capa',
     setCover: 'Usar como capa',
-    privacy: 'Suas fotos ficam no seu celular',
+    privacy: 'Suas fotos ficam no seu aparelho',
     limit: 'Um registro aceita até {{limit}} fotos. Remova uma para adicionar outra.',
     openHint: 'Abre a foto em tela cheia',
     previous: 'Foto anterior',

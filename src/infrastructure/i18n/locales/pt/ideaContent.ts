@@ -6,7 +6,7 @@ export const ideaContent: typeof english = {
     summary:
       'As marcas surgem onde a tinta úmida encontra a seca. Mantenha a borda úmida e elas somem.',
     steps: [
-      'Desenhe um quadrado de 4 cm e ponha uma folha de rascunho sob a página.',
+      'Desenhe um quadrado de 4 cm e ponha uma folha de rascunho sob a página.',
       'Comece por um canto e pinte em pequenos círculos sobrepostos.',
       'Avance sempre pela borda úmida. Não contorne a forma antes.',
       'Deixe secar e passe outra camada se ficar manchado.',
@@ -22,8 +22,8 @@ export const ideaContent: typeof english = {
     ],
   },
   wetBlend: {
-    title: 'Degradê no úmido',
-    summary: 'Funda tons vizinhos em um degradê suave enquanto o papel está úmido.',
+    title: 'Degradê com tinta úmida',
+    summary: 'Mescle tons vizinhos em um degradê suave enquanto o papel está úmido.',
     steps: [
       'Encharque uma faixa curta com o marcador mais claro.',
       'Logo em seguida, cubra dois terços com o tom médio e o último terço com o mais escuro.',
@@ -32,7 +32,7 @@ export const ideaContent: typeof english = {
     ],
   },
   flicking: {
-    title: 'Traço de chicote',
+    title: 'Traço rápido (flicking)',
     summary: 'Um traço rápido que começa cheio e termina em ponta, para grama, pelos e cílios.',
     steps: [
       'Apoie a ponta pincel e deslize enquanto a levanta do papel.',
@@ -55,7 +55,7 @@ export const ideaContent: typeof english = {
     summary: 'Brilho, sombra própria e luz refletida transformam um círculo em bola.',
     steps: [
       'Preencha um círculo com o tom mais claro, deixando um ponto branco no alto, à esquerda.',
-      'Curve os dois tons seguintes pela parte inferior direita.',
+      'Aplique os dois tons seguintes em curva pela parte inferior direita.',
       'Faça uma meia-lua com o mais escuro sem chegar à borda, para manter a luz refletida.',
       'Mescle do escuro para o claro com a tinta ainda úmida.',
     ],
@@ -111,7 +111,7 @@ export const ideaContent: typeof english = {
     ],
   },
   stippling: {
-    title: 'Pontilhado',
+    title: 'Pontilhismo',
     summary: 'Crie um sombreado suave e granulado só com pontos.',
     steps: [
       'Com o marcador mais claro na vertical, pontilhe toda a forma, espaçando perto da luz.',
@@ -124,7 +124,7 @@ export const ideaContent: typeof english = {
     summary: 'Uma base, um blush e duas sombras dão calor e volume a um rosto.',
     steps: [
       'Preencha o rosto por igual com o tom de base, deixando os olhos brancos.',
-      'Ainda no úmido, sombreie sob o cabelo, o nariz e o queixo com o segundo tom.',
+      'Com a tinta ainda úmida, sombreie sob o cabelo, o nariz e o queixo com o segundo tom.',
       'Dê toques de rosa nas bochechas e suavize as bordas com a base.',
       'Depois de seco, dê toques do tom mais escuro. Para peles mais escuras, use-o como base.',
     ],
@@ -153,7 +153,7 @@ export const ideaContent: typeof english = {
     title: 'Metal polido',
     summary: 'O brilho nasce do tom mais escuro bem ao lado do branco.',
     steps: [
-      'Desenhe uma lata e desça faixas de cinza-claro com a ponta chanfrada, deixando uma branca.',
+      'Desenhe uma lata e puxe faixas verticais de cinza-claro com a ponta chanfrada, deixando uma branca.',
       'Acrescente faixas mais estreitas de cinza médio e deixe secar.',
       'Passe o cinza mais escuro junto à faixa branca e na borda oposta.',
       'Realce o aro com uma caneta gel branca.',
@@ -183,7 +183,7 @@ export const ideaContent: typeof english = {
     summary: 'Dê a cada dobra uma borda suave e outra marcada.',
     steps: [
       'Desenhe um pano pendurado com dobras em leque e preencha com o tom mais claro.',
-      'Desça um triângulo longo do tom médio em cada dobra.',
+      'Puxe um triângulo longo do tom médio em cada dobra.',
       'Suavize só um lado de cada triângulo com o marcador mais claro.',
       'Depois de seco, faça uma linha fina e escura na parte mais funda.',
     ],
@@ -251,7 +251,7 @@ export const ideaContent: typeof english = {
       'Desenhe três rodelas sobrepostas e divida em gomos.',
       'Cubra os gomos de amarelo-claro, preservando a parte branca.',
       'Puxe traços amarelos, laranja ou verdes de fora para dentro de cada gomo.',
-      'Contorne cada rodela com duas camadas da sua cor.',
+      'Contorne cada rodela com duas camadas da cor da fruta.',
     ],
   },
   goldfish: {
@@ -289,7 +289,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Desenhe uma roseta do centro para fora.',
       'Folha por folha, passe o verde-claro e escureça a base com o verde médio.',
-      'Ainda no úmido, puxe o rosa da ponta para dentro.',
+      'Com a tinta ainda úmida, puxe o rosa da ponta para dentro.',
       'Preencha os vãos entre as folhas com o verde mais escuro.',
     ],
   },
@@ -308,7 +308,7 @@ export const ideaContent: typeof english = {
     summary: 'Três folhas, quatro marcadores e nenhum degradê igual.',
     steps: [
       'Contorne três folhas de verdade e preencha a primeira de amarelo.',
-      'Dê toques de laranja e vermelho na tinta úmida e funda as bordas com amarelo.',
+      'Dê toques de laranja e vermelho na tinta úmida e mescle as bordas com amarelo.',
       'Mude as proporções nas outras duas folhas.',
       'Depois de seco, desenhe nervuras e pintas em marrom.',
     ],
@@ -343,12 +343,12 @@ export const ideaContent: typeof english = {
   },
   beetle: {
     title: 'Besouro-joia',
-    summary: 'Mude a cor junto com o tom e a carapaça fica furta-cor.',
+    summary: 'Varie o matiz junto com o tom e a carapaça fica furta-cor.',
     steps: [
       'Desenhe um besouro e deixe um brilho branco e comprido em cada asa.',
       'Cerque os brilhos de verde-limão, esmeralda, azul e violeta.',
       'Mescle cada junção com a cor mais clara.',
-      'Com a tinta seca, desenhe patas e antenas com uma caneta de ponta fina.',
+      'Com a tinta seca, desenhe patas e antenas com uma caneta nanquim.',
     ],
   },
   jellyfish: {
@@ -356,7 +356,7 @@ export const ideaContent: typeof english = {
     summary: 'Dispense o contorno e deixe as camadas transparentes criarem a forma.',
     steps: [
       'Pinte uma cúpula com o rosa mais pálido, sem lápis por baixo.',
-      'Desça fitas longas em rosa, lilás e azul-piscina, variando a pressão.',
+      'Puxe para baixo fitas longas em rosa, lilás e azul-piscina, variando a pressão.',
       'Depois de seco, cruze com mais fitas e pontilhe a borda com a cor mais forte.',
     ],
   },
@@ -374,7 +374,7 @@ export const ideaContent: typeof english = {
     title: 'Fachada de lojinha',
     summary: 'Registre sua loja preferida com cinco marcadores e traços soltos.',
     steps: [
-      'Desenhe a fachada com caneta fina resistente a álcool e deixe secar cinco minutos.',
+      'Desenhe a fachada com caneta nanquim resistente a álcool e deixe secar cinco minutos.',
       'Pinte a parede, a porta e o toldo listrado com a ponta chanfrada.',
       'Preencha as janelas com a cor mais escura, deixando reflexos diagonais.',
       'Passe cinza sob o toldo e os peitoris.',

@@ -38,7 +38,7 @@ export const ideas: typeof english = {
     title: 'Estas são cores de exemplo',
     message: 'Adicione seus marcadores para ver cada ideia nas suas cores.',
   },
-  steps: 'Passos',
+  steps: 'Etapas',
   yourMarkers: 'Seus marcadores',
   missingMarkers_one:
     'Falta {{count}} marcador para esta ideia. Sobreponha camadas secas para escurecer.',
@@ -47,7 +47,7 @@ export const ideas: typeof english = {
   extraTools: {
     blender: 'Você também precisa de um blender incolor.',
     whitePen: 'Você também precisa de uma caneta gel branca.',
-    fineliner: 'Você também precisa de uma caneta fina resistente a álcool.',
+    fineliner: 'Você também precisa de uma caneta nanquim resistente a álcool.',
   },
   savePalette: 'Salvar paleta',
   openSavedPalette: 'Abrir paleta salva',

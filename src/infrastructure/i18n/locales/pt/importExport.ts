@@ -31,7 +31,7 @@ export const importExport: typeof english = {
     saveFile: 'Salvar como arquivo',
     saved: 'Arquivo salvo',
     failed: 'A exportação falhou. Verifique o espaço livre e tente de novo.',
-    tooLargeToCopy: 'É demais para a área de transferência. Salve como arquivo.',
+    tooLargeToCopy: 'Não cabe na área de transferência. Salve como arquivo.',
   },
   preview: {
     title: 'Prévia da importação',
@@ -46,15 +46,17 @@ export const importExport: typeof english = {
       owned: 'Você ainda não tem nenhum destes marcadores.',
       rejected: 'Todas as linhas foram reconhecidas.',
     },
-    unownedCount_one: '{{count}} linha fica de fora porque a lista não a marca como sua.',
-    unownedCount_other: '{{count}} linhas ficam de fora porque a lista não as marca como suas.',
+    unownedCount_one:
+      '{{count}} linha fica de fora porque a lista não indica que você tem esse marcador.',
+    unownedCount_other:
+      '{{count}} linhas ficam de fora porque a lista não indica que você tem esses marcadores.',
     customMarker: 'Marcador próprio',
     changesTo: 'Muda para: {{values}}',
     line: 'Linha {{lineNumber}}',
     addAsCustom: 'Adicionar como marcador próprio',
     addAllAsCustom: 'Adicionar {{total}} como marcadores próprios',
-    confirm_one: 'Importar {{count}} marcador',
-    confirm_other: 'Importar {{count}} marcadores',
+    confirm_one: 'Importar {{count}}',
+    confirm_other: 'Importar {{count}}',
     noChanges: 'Nada para importar',
     imported_one: '{{count}} marcador importado',
     imported_other: '{{count}} marcadores importados',
@@ -65,7 +67,7 @@ export const importExport: typeof english = {
     choose: 'Escolher',
     brand: 'De que marca são?',
     brandHint: 'Para códigos sem marca',
-    series: 'Série de {{brand}}',
+    series: 'Série da {{brand}}',
     seriesHint: 'Para códigos sem série',
     oldCodes: 'Códigos antigos da Ohuhu',
     oldCodesHint: 'Alguns destes códigos eram outra cor antes da nova numeração',
@@ -73,7 +75,7 @@ export const importExport: typeof english = {
   failures: {
     empty:
       'Nenhum código foi encontrado. Copie uma lista antes ou escolha um arquivo que tenha uma.',
-    tooLarge: 'Esta lista tem mais de {{megabytes}} MB. Divida-a e importe as partes.',
+    tooLarge: 'Esta lista tem mais de {{megabytes}} MB. Divida-a e importe as partes.',
     tooManyRows: 'Esta lista tem mais de {{rowLimit}} linhas. Divida-a e importe as partes.',
     notUtf8: 'Este arquivo não é texto UTF-8. Salve a planilha como “CSV UTF-8” e tente de novo.',
     unreadable: 'Não foi possível ler a lista. Se estiver na nuvem, baixe-a antes e tente de novo.',

@@ -11,7 +11,7 @@ export const markers: typeof english = {
   unknown: 'Marcador desconhecido',
   oldCode: 'era {{code}}',
   addMarkers: 'Adicionar marcadores',
-  allDry: 'Todos os seus marcadores estão secos. Recarregue alguns ou adicione novos.',
+  allDry: 'Todos os seus marcadores constam como secos. Recarregue alguns ou adicione novos.',
   searchPlaceholder: 'Código, nome ou #hex',
   searchHint:
     'Tente um código como B24, um nome, uma cor como “verde” ou um valor hex como #3A7BD5.',

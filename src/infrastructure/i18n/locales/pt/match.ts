@@ -4,7 +4,7 @@ export const match: typeof english = {
   intro: {
     title: 'Encontre qualquer cor nos seus marcadores',
     message: 'Abra uma foto de referência e toque nela para ver seus marcadores mais parecidos.',
-    privacy: 'As fotos ficam no seu celular e não são salvas',
+    privacy: 'As fotos ficam no seu aparelho e não são salvas',
   },
   tryExample: 'Testar com uma imagem de exemplo',
   hint: {
@@ -15,7 +15,7 @@ export const match: typeof english = {
   bestInCatalog: 'O melhor do catálogo',
   noMarkers: 'Adicione seus marcadores para ver os mais parecidos.',
   keep: 'Fixar',
-  keptCount: 'Fixada · {{total}}',
+  keptCount: 'Fixadas · {{total}}',
   kept: 'Cores fixadas',
   keptLimit: 'Você pode fixar até {{limit}} cores. Remova uma primeiro.',
   removePick: 'Remover {{hex}}',

@@ -15,12 +15,12 @@ export const measuredColor: typeof english = {
   },
   newPhoto: 'Nova foto',
   paper: {
-    title: 'Passo 1 de 2: toque no papel',
+    title: 'Etapa 1 de 2: toque no papel',
     message: 'Escolha papel limpo bem ao lado da amostra.',
     redo: 'Tocar no papel de novo',
   },
   ink: {
-    title: 'Passo 2 de 2: toque na tinta',
+    title: 'Etapa 2 de 2: toque na tinta',
     message: 'Escolha uma área uniforme, longe das bordas.',
   },
   empty: {

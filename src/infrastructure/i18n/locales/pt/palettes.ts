@@ -86,7 +86,7 @@ export const palettes: typeof english = {
     transparent: 'Esta imagem é transparente e não tem cores. Tente outra.',
   },
   editor: {
-    regenerate: 'Regerar',
+    regenerate: 'Variar',
     undo: 'Desfazer a última alteração',
     shareOrRename: 'Compartilhar ou renomear',
     base: 'Base',
@@ -107,8 +107,8 @@ export const palettes: typeof english = {
   },
   notes: {
     tooFewMarkers: 'Adicione marcadores para criar paletas',
-    allLocked: 'Todas as cores estão travadas. Destrave uma para regerar.',
-    noAlternative: 'Você não tem outro marcador que sirva, então não há o que regerar.',
+    allLocked: 'Todas as cores estão travadas. Destrave uma para variar.',
+    noAlternative: 'Você não tem outro marcador que sirva, então não há o que variar.',
     greyBase: 'O cinza não tem matiz, então toda harmonia dá cinzas mais claros e mais escuros.',
   },
   vision: {
@@ -141,7 +141,7 @@ export const palettes: typeof english = {
     label: 'Texto da paleta',
     hint: 'Você pode colar a mensagem inteira',
     emptyClipboard: 'Não há texto na área de transferência',
-    fallback: 'O mais próximo de {{code}} (desconhecido)',
+    fallback: 'Substitui {{code}} (desconhecido)',
     empty: {
       title: 'Recebeu uma paleta?',
       message: 'Cole o texto para ver os marcadores, e quais você tem, antes de salvar.',

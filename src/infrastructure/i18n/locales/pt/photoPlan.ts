@@ -2,7 +2,7 @@ import type { photoPlan as english } from '../en/photoPlan';
 
 export const photoPlan: typeof english = {
   open: 'Ver com meus marcadores',
-  title: 'Plano da foto',
+  title: 'Guia de pintura',
   views: {
     photo: 'Foto',
     markers: 'Com meus marcadores',

@@ -8,7 +8,7 @@ export const photos: typeof english = {
   removed: 'Foto removida',
   missing: 'Esta foto não foi encontrada',
   reading: 'Lendo a foto…',
-  notSaved: 'Esta foto fica no seu celular e não é salva',
+  notSaved: 'Esta foto fica no seu aparelho e não é salva',
   errors: {
     cameraUnavailable: 'Nenhuma câmera disponível. Escolha uma foto.',
     unreadable: 'Não foi possível ler esta foto. Tente outra.',
@@ -17,7 +17,7 @@ export const photos: typeof english = {
   permission: {
     title: 'O acesso à câmera está desativado',
     message:
-      'O Nibwise precisa da câmera para fotografar cores. As fotos nunca saem do seu celular. Permita nos ajustes ou escolha uma foto existente.',
+      'O Nibwise precisa da câmera para fotografar cores. As fotos nunca saem do seu aparelho. Permita o acesso nos ajustes ou escolha uma foto existente.',
     openSettings: 'Abrir ajustes',
   },
   sampler: {

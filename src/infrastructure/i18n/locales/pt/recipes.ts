@@ -21,7 +21,7 @@ export const recipes: typeof english = {
   deleted: 'Receita excluída',
   saved: 'Salva em Receitas',
   empty: {
-    title: 'Guarde as misturas que dão certo',
+    title: 'Guarde os degradês que dão certo',
     message: 'Anote os marcadores, as etapas e uma foto para repetir o resultado.',
     create: 'Escrever uma receita',
     translate: 'Traduzir um tutorial',
@@ -33,7 +33,7 @@ export const recipes: typeof english = {
   editor: {
     editTitle: 'Editar receita',
     titleLabel: 'Título',
-    titleHint: 'Por exemplo, “Pele quente”',
+    titleHint: 'Por exemplo, “Pele dourada”',
     titleRequired: 'Dê um título à receita',
     stepsHint: 'O que vem primeiro e onde',
     addPhoto: 'Adicionar uma foto',

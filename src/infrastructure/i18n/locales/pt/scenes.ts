@@ -49,7 +49,7 @@ export const scenes: typeof english = {
     koiPond: 'Lago de carpas',
     monarchButterfly: 'Borboleta-monarca',
     tawnyOwl: 'Coruja-do-mato',
-    citrusSlices: 'Fatias cítricas',
+    citrusSlices: 'Rodelas cítricas',
     strawberries: 'Morangos',
     watermelon: 'Melancia',
     morningCoffee: 'Cafezinho da manhã',

@@ -4,7 +4,7 @@ export const settings: typeof english = {
   title: 'Ajustes',
   appearance: 'Aparência',
   language: 'Idioma',
-  systemLanguage: 'Igual ao aparelho',
+  systemLanguage: 'Idioma do aparelho',
   theme: 'Tema',
   themes: {
     system: 'Sistema',
@@ -25,8 +25,8 @@ export const settings: typeof english = {
       body: 'A maioria das cores vem das cartelas dos fabricantes, não da tinta real. O papel, as camadas e a tela mudam o resultado, então teste antes.',
     },
     privacy: {
-      title: 'Privado',
-      body: 'Sua coleção, fotos e paletas ficam neste aparelho. Não há contas, anúncios nem rastreamento.',
+      title: 'Privacidade',
+      body: 'Sua coleção, suas fotos e suas paletas ficam neste aparelho. Não há contas, anúncios nem rastreamento.',
     },
     license: {
       title: 'Licença',

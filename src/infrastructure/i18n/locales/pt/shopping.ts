@@ -34,7 +34,7 @@ export const shopping: typeof english = {
     nearest: {
       noGoodMatch: 'Você não tem nada parecido.',
       rough: 'Seu {{marker}} é só aproximado.',
-      close: 'Seu {{marker}} é próximo, mas não igual.',
+      close: 'Seu {{marker}} é parecido, mas não igual.',
       nearIdentical: 'Pouco diferente do seu {{marker}}.',
     },
     improves_one: 'Aproxima você de mais {{count}} cor.',

@@ -21,7 +21,7 @@ export const tools: typeof english = {
     },
     Recipes: {
       title: 'Receitas',
-      hint: 'Suas misturas salvas, passo a passo',
+      hint: 'Seus degradês salvos, passo a passo',
     },
     BuyCheck: {
       title: 'Antes de comprar',
@@ -32,15 +32,15 @@ export const tools: typeof english = {
       hint: 'Desejos, recargas e o que comprar depois',
     },
     SwatchChart: {
-      title: 'Cartela de amostras',
-      hint: 'Imprima preenchida ou em branco',
+      title: 'Cartela de cores',
+      hint: 'Imprima colorida ou em branco',
     },
     ChartReader: {
       title: 'Ler uma cartela',
       hint: 'Meça sua tinta real com uma foto',
     },
     CustomMarkerEditor: {
-      title: 'Adicionar marcador personalizado',
+      title: 'Adicionar marcador próprio',
       hint: 'Para uma marca que não está no catálogo',
     },
     ImportExport: {

@@ -24,7 +24,7 @@ export const translator: typeof english = {
   intro: {
     title: 'Siga qualquer tutorial',
     message:
-      'Cole do jeito que está escrito. O Nibwise encontra os códigos e escolhe seu marcador mais próximo para cada etapa.',
+      'Cole do jeito que está escrito. O Nibwise encontra os códigos e escolhe seu marcador mais parecido para cada etapa.',
     tryExample: 'Testar um exemplo',
     example: 'Pele: E11, E13 e E15\nCachecol: B02 / B05 / B18',
   },
@@ -58,7 +58,7 @@ export const translator: typeof english = {
   },
   missing: {
     title: 'Faltando',
-    noMatch: 'Não resta marcador próximo para esta etapa',
+    noMatch: 'Não sobrou marcador parecido para esta etapa',
     noBlender: 'Você não tem um blender com tinta',
     suggestion: 'Serviria',
   },
