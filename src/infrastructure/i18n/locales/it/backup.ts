@@ -43,7 +43,7 @@ export const backup: typeof english = {
   contents: {
     settings: 'Impostazioni',
     ownedMarkers: 'Pennarelli',
-    customMarkers: 'Pennarelli personalizzati',
+    customMarkers: 'Pennarelli personali',
     measuredColors: 'Colori misurati',
     palettes: 'Palette',
     paletteDrafts: 'Bozza di palette',
@@ -51,7 +51,7 @@ export const backup: typeof english = {
     diaryEntries: 'Voci del diario',
     favoriteIdeas: 'Idee preferite',
     wishlistItems: 'Lista dei desideri',
-    printedCharts: 'Cartelle vuote',
+    printedCharts: 'Cartelle colori vuote',
     photos: 'Foto',
   },
   progress: {
@@ -77,9 +77,9 @@ export const backup: typeof english = {
       'Questo backup è stato creato con una versione più recente di Nibwise. Aggiorna l’app per ripristinarlo.',
     unsafePath:
       'Questo backup indica un file esterno alla sua cartella delle foto, quindi non è sicuro aprirlo.',
-    archiveTooLarge: 'Un backup può contenere al massimo 4 GB.',
+    archiveTooLarge: 'Un backup può contenere al massimo 4 GB.',
     tooManyEntries: 'Un backup può contenere al massimo 20.000 file.',
-    documentTooLarge: 'Un backup può contenere al massimo 20 MB di dati, foto escluse.',
+    documentTooLarge: 'Un backup può contenere al massimo 20 MB di dati, foto escluse.',
     insufficientSpace:
       'Lo spazio libero su questo dispositivo non basta. Liberane un po’ e riprova.',
     clipboardTooSmall: 'I tuoi dati sono troppo grandi per gli appunti. Salva un backup zip.',
@@ -95,7 +95,7 @@ export const backup: typeof english = {
   damaged: {
     title: 'Alcuni dati non sono leggibili',
     message:
-      'Interessati: {{contents}}. Tutto il resto c’è e i dati danneggiati vengono conservati. Puoi ripristinare un backup dalle Impostazioni.',
+      'Dati interessati: {{contents}}. Tutto il resto c’è e i dati danneggiati vengono conservati. Puoi ripristinare un backup dalle Impostazioni.',
     acknowledge: 'Ho capito',
   },
 };

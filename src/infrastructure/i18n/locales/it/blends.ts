@@ -12,7 +12,7 @@ export const blends: typeof english = {
     '1. Riempi tutta la forma con {{light}}.\n2. Finché è umido, stendi {{dark}} nelle ombre.\n3. Ammorbidisci il bordo con {{mid}}.\n4. Ripassa tutto con {{light}}.',
   empty: {
     title: 'Qui non ci sono ancora sfumature',
-    message: 'Per una sfumatura servono pennarelli chiari e scuri di tonalità simile.',
+    message: 'Per una sfumatura servono pennarelli chiari e scuri di tinta simile.',
   },
   loading: 'Ricerca delle sfumature…',
 };

@@ -6,10 +6,10 @@ export const buyCheck: typeof english = {
   intro: {
     title: 'Ho già questo colore?',
     message:
-      'Scrivi il codice sul tappo o fotografa un campione per confrontarlo con tutti i tuoi pennarelli.',
+      'Digita il codice che trovi sul tappo o fotografa un campione per confrontarlo con tutti i tuoi pennarelli.',
   },
   scan: 'Scansiona un campione',
-  typeCode: 'Scrivi un codice',
+  typeCode: 'Digita un codice',
   tapHint: {
     title: 'Tocca il campione nella foto',
     message:
@@ -23,19 +23,19 @@ export const buyCheck: typeof english = {
   inPhoto: 'Nella foto',
   yours: 'Il tuo',
   verdicts: {
-    new: 'Questo è nuovo per te',
+    new: 'Questo ti manca',
     duplicate: 'Ne hai già uno simile',
     owned: 'Hai già proprio questo pennarello',
   },
   messages: {
     duplicate: 'Il tuo {{marker}} ha quasi lo stesso colore ({{deltaE}}).',
-    new: 'Il più vicino tra i tuoi è {{marker}} ({{deltaE}}).',
+    new: 'Il più simile tra i tuoi è {{marker}} ({{deltaE}}).',
     blender: 'Anche il tuo {{marker}} è un blender.',
     nothingToCompare: 'Non hai niente di simile.',
   },
   ink: {
     full: 'Il tuo è pieno.',
-    low: 'Il tuo sta finendo.',
+    low: 'Il tuo è quasi finito.',
     dry: 'Il tuo è secco.',
   },
   nearby: 'Altri simili',
@@ -43,7 +43,7 @@ export const buyCheck: typeof english = {
     'Aggiungi i tuoi pennarelli e Nibwise ti avviserà prima che tu compri un colore due volte.',
   addToWishlist: 'Lo voglio',
   onWishlist: 'In lista',
-  bought: 'L’ho comprato',
-  refilled: 'L’ho ricaricato',
-  checkAnother: 'Controllane un altro',
+  bought: 'Comprato',
+  refilled: 'Ricaricato',
+  checkAnother: 'Altro pennarello',
 };

@@ -32,7 +32,7 @@ export const charts: typeof english = {
   empty: {
     title: 'Ancora nessun colore da stampare',
     message:
-      'Aggiungi i tuoi pennarelli per stampare una cartella, a colori o vuota da riempire a mano.',
+      'Aggiungi i tuoi pennarelli per stampare la tua cartella colori, già colorata o vuota da riempire a mano.',
   },
   sheet: {
     footer: 'Nibwise · {{page}}',
@@ -40,12 +40,12 @@ export const charts: typeof english = {
       'Riempi ogni casella e lascia bianchi gli spazi. A inchiostro asciutto, fotografa la pagina in Nibwise con i quattro punti.',
   },
   reader: {
-    title: 'Leggi una cartella',
+    title: 'Leggi cartella colori',
     printBlank: 'Stampa una cartella vuota',
     printedCharts: 'Le tue cartelle vuote',
     progress: 'Misurati: {{measured}} su {{total}}',
     noCharts: {
-      title: 'Inizia da una cartella vuota',
+      title: 'Inizia da una cartella colori vuota',
       message:
         'Stampala, colora le caselle e fotografa ogni pagina. Nibwise userà il tuo inchiostro vero al posto delle cartelle dei produttori.',
     },
@@ -60,7 +60,7 @@ export const charts: typeof english = {
     confirm: 'Leggi i colori',
     titles: {
       offMarks: 'Trascina ogni anello su un punto nero',
-      unknownPage: 'Questa pagina non è riconosciuta',
+      unknownPage: 'Pagina non riconosciuta',
     },
     messages: {
       aligned:
@@ -68,7 +68,7 @@ export const charts: typeof english = {
       offMarks:
         'L’anello si aggancia se lo lasci vicino a un punto. Altrimenti scatta una foto più vicina e nitida.',
       unknownPage:
-        'Controlla che gli anelli siano sui punti agli angoli, o fotografa la pagina distesa più da vicino. Per una cartella di un altro telefono serve il suo backup.',
+        'Controlla che gli anelli siano sui punti agli angoli, o fotografa la pagina distesa più da vicino. Per una cartella di un altro dispositivo serve il suo backup.',
     },
   },
   review: {

@@ -7,7 +7,7 @@ export const colorMap: typeof english = {
   noMarkers: 'Aggiungi i tuoi pennarelli per vedere quali colori mancano.',
   gap: 'lacuna',
   gapHint: 'Uno qualsiasi di questi pennarelli colmerebbe la lacuna.',
-  toBuy: 'Da comprare di {{brand}}',
+  toBuy: 'Da comprare: {{brand}}',
   hues: {
     red: 'Rosso',
     orange: 'Arancio',

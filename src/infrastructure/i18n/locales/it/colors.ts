@@ -7,12 +7,12 @@ export const colors: typeof english = {
   largeSwatches: 'Mostra campioni grandi',
   sort: 'Ordina',
   sortOrders: {
-    hue: 'Per tonalità',
+    hue: 'Per tinta',
     code: 'Per codice',
     lightness: 'Per luminosità',
   },
-  showCount_one: 'Mostra {{count}} pennarello',
-  showCount_other: 'Mostra {{count}} pennarelli',
+  showCount_one: 'Mostra ({{count}})',
+  showCount_other: 'Mostra ({{count}})',
   empty: {
     title: 'Ancora nessun pennarello – aggiungine qualcuno',
     message: 'Scegli un set intero in pochi tocchi o spunta i pennarelli uno a uno.',
@@ -23,9 +23,9 @@ export const colors: typeof english = {
   resetFilters: 'Reimposta i filtri',
   hexHint: 'Un valore hex ha sei caratteri tra 0–9 e A–F dopo il #, come #3A7BD5.',
   closestTo: 'I più simili a {{hex}}',
-  unknownMarkers: 'Fuori catalogo',
+  unknownMarkers: 'Non in catalogo',
   noSelection: {
     title: 'Scegli un pennarello',
-    message: 'Scopri tonalità, sfumature ed equivalenti in ogni marca.',
+    message: 'Scopri toni, mescolanze ed equivalenti in ogni marca.',
   },
 };

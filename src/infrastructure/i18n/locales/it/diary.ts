@@ -37,13 +37,13 @@ export const diary: typeof english = {
   hours: {
     label: 'Ore impiegate',
     value: '{{hours}} h',
-    hint: 'Facoltativo. Un’ora e mezza è {{example}}.',
+    hint: 'Facoltativo. Un’ora e mezza si scrive {{example}}.',
     malformed: 'Inserisci un numero come 2 o {{example}}, con al massimo due decimali',
     tooLarge: 'Inserisci al massimo {{limit}} ore',
   },
   rating: {
     label: 'La tua valutazione',
-    value: '{{rating}} su 5 stelle',
+    value: 'Voto: {{rating}} su 5',
     clear: 'Rimuovi valutazione',
   },
   photos: {
@@ -52,7 +52,7 @@ export const diary: typeof english = {
     position: 'Foto {{number}} di {{total}}',
     cover: 'Copertina',
     setCover: 'Usa come copertina',
-    privacy: 'Le tue foto restano sul telefono',
+    privacy: 'Le tue foto restano sul dispositivo',
     limit: 'Una voce contiene fino a {{limit}} foto. Rimuovine una per aggiungerne un’altra.',
     openHint: 'Apre la foto a schermo intero',
     previous: 'Foto precedente',

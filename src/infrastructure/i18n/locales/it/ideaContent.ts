@@ -6,7 +6,7 @@ export const ideaContent: typeof english = {
     summary:
       'Le striature nascono dove l’inchiostro bagnato tocca quello asciutto. Tieni umido il bordo e spariscono.',
     steps: [
-      'Disegna un quadrato di 4 cm e metti un foglio di scarto sotto la pagina.',
+      'Disegna un quadrato di 4 cm e metti un foglio di scarto sotto la pagina.',
       'Parti da un angolo e colora a piccoli cerchi sovrapposti.',
       'Procedi sempre lungo il bordo umido, senza contornare prima la forma.',
       'Lascia asciugare e dai una seconda mano se restano chiazze.',
@@ -33,11 +33,11 @@ export const ideaContent: typeof english = {
     ],
   },
   flicking: {
-    title: 'Tratto a frusta',
+    title: 'Tratto rapido (flicking)',
     summary: 'Un tratto rapido che nasce pieno e finisce a punta, per erba, pelo e ciglia.',
     steps: [
       'Appoggia la punta a pennello e falla scorrere sollevandola dal foglio.',
-      'Tira verso l’alto una fila di fili chiari, variando lunghezza e inclinazione.',
+      'Tira verso l’alto una serie di fili d’erba chiari, variando lunghezza e inclinazione.',
       'Lascia asciugare e aggiungi tratti più corti con il tono medio.',
       'Finisci con qualche tratto scuro alla base.',
     ],
@@ -112,7 +112,7 @@ export const ideaContent: typeof english = {
     ],
   },
   stippling: {
-    title: 'Puntinato',
+    title: 'Puntinismo',
     summary: 'Crea ombre morbide e granulose solo con i punti.',
     steps: [
       'Tieni in verticale il pennarello più chiaro e punteggia la forma, diradando verso la luce.',
@@ -125,9 +125,9 @@ export const ideaContent: typeof english = {
     summary: 'Una base, un rosa e due ombre danno calore e volume a un viso.',
     steps: [
       'Riempi il viso in modo uniforme con il tono di base, lasciando bianchi gli occhi.',
-      'Sull’umido, ombreggia sotto capelli, naso e mento con il secondo tono.',
+      'Sul colore ancora umido, ombreggia sotto capelli, naso e mento con il secondo tono.',
       'Picchietta il rosa sulle guance e ammorbidisci i bordi con la base.',
-      'Da asciutto, aggiungi tocchi del tono più scuro. Per una pelle più scura, usalo come base.',
+      'A colore asciutto, aggiungi tocchi del tono più scuro. Per una pelle più scura, usalo come base.',
     ],
   },
   hair: {
@@ -146,7 +146,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Segna a matita i riflessi di un bicchiere e lasciali bianchi.',
       'Passa il colore più tenue lungo i lati e nell’acqua.',
-      'Da asciutto, aggiungi forme nette del tono medio su orlo, livello dell’acqua e fondo.',
+      'A colore asciutto, aggiungi forme nette del tono medio su orlo, livello dell’acqua e fondo.',
       'Metti accenti sottili e scuri dove il vetro è più spesso.',
     ],
   },
@@ -165,7 +165,7 @@ export const ideaContent: typeof english = {
     summary: 'Per una volta, le striature sono proprio ciò che serve.',
     steps: [
       'Tira il marrone più chiaro lungo ogni asse con la punta a scalpello, sovrapponendo i tratti.',
-      'Da asciutto, disegna un nodo e lunghe linee ondulate intorno con il marrone medio.',
+      'A colore asciutto, disegna un nodo e lunghe linee ondulate intorno con il marrone medio.',
       'Usa la punta del più scuro per le fessure e il cuore del nodo.',
     ],
   },
@@ -175,7 +175,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Picchietta gruppi radi con il verde più chiaro, lasciando spiragli di cielo.',
       'Aggiungi il verde medio sulla metà inferiore di ogni gruppo.',
-      'Da asciutto, metti un po’ di verde scuro al di sotto.',
+      'A colore asciutto, metti un po’ di verde scuro al di sotto.',
       'Disegna il tronco e mostra i rami solo negli spiragli.',
     ],
   },
@@ -186,7 +186,7 @@ export const ideaContent: typeof english = {
       'Disegna un telo appeso con pieghe a ventaglio e riempilo con il tono più chiaro.',
       'Tira un lungo cuneo del tono medio in ogni piega.',
       'Ammorbidisci un solo lato di ogni cuneo con il pennarello più chiaro.',
-      'Da asciutto, aggiungi una linea sottile e scura nel punto più profondo.',
+      'A colore asciutto, aggiungi una linea sottile e scura nel punto più profondo.',
     ],
   },
   gemstone: {
@@ -205,7 +205,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Traccia un riquadro grande come una carta da gioco e stendi il giallo all’orizzonte.',
       'Aggiungi fasce arancioni, rosa e viola, sfumando ogni giunzione con il colore più chiaro.',
-      'Da asciutto, stratifica il viola in una sagoma di colline o tetti.',
+      'A colore asciutto, stratifica il viola in una sagoma di colline o tetti.',
     ],
   },
   randomTrio: {
@@ -214,7 +214,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Fai un campione dei tre pennarelli e di ogni coppia sovrapposta.',
       'Ordinali in chiaro, medio e scuro.',
-      'Disegna l’oggetto più vicino sul tavolo seguendo la luce e ignorando i colori reali.',
+      'Disegna l’oggetto più vicino sul tavolo seguendo i chiaroscuri e ignorando i colori reali.',
     ],
   },
   monochrome: {
@@ -270,8 +270,8 @@ export const ideaContent: typeof english = {
     steps: [
       'Picchietta chiazze rosa e turchesi dentro un cerchio.',
       'Circondale di viola e riempi fino al bordo con il blu più scuro.',
-      'Ripicchietta i colori chiari sulle giunzioni per formare nubi.',
-      'Da asciutto, punteggia le stelle con una penna gel bianca.',
+      'Picchietta di nuovo i colori chiari sulle giunzioni per formare nubi.',
+      'A colore asciutto, punteggia le stelle con una penna gel bianca.',
     ],
   },
   mistyMountains: {
@@ -290,7 +290,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Disegna una rosetta dal centro verso l’esterno.',
       'Una foglia alla volta, stendi il verde chiaro e scurisci la base con il verde medio.',
-      'Sull’umido, tira il rosa dalla punta verso l’interno.',
+      'Sul colore ancora umido, tira il rosa dalla punta verso l’interno.',
       'Riempi gli spazi tra le foglie con il verde più scuro.',
     ],
   },
@@ -308,10 +308,10 @@ export const ideaContent: typeof english = {
     title: 'Foglie d’autunno',
     summary: 'Tre foglie, quattro pennarelli e nessuna sfumatura uguale.',
     steps: [
-      'Ricalca tre foglie vere e riempi la prima di giallo.',
+      'Traccia il contorno di tre foglie vere e riempi la prima di giallo.',
       'Picchietta arancione e rosso sull’inchiostro bagnato e fondi i bordi con il giallo.',
       'Cambia le proporzioni nelle altre due foglie.',
-      'Da asciutto, disegna nervature e macchie in marrone.',
+      'A colore asciutto, disegna nervature e macchie in marrone.',
     ],
   },
   macarons: {
@@ -319,7 +319,7 @@ export const ideaContent: typeof english = {
     summary: 'Rendi il volume senza un solo pennarello scuro.',
     steps: [
       'Disegna una pila storta di quattro macaron, ognuno del suo colore.',
-      'Da asciutto, ombreggia la parte bassa di ogni guscio con una seconda mano.',
+      'A colore asciutto, ombreggia la parte bassa di ogni guscio con una seconda mano.',
       'Punteggia i bordi increspati e vela di lilla dove uno poggia sull’altro.',
     ],
   },
@@ -358,7 +358,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Dipingi una cupola con il rosa più tenue, senza matita sotto.',
       'Fai scendere lunghi nastri rosa, lilla e acquamarina, variando la pressione.',
-      'Da asciutto, incrociali con altri nastri e punteggia l’orlo con il colore più intenso.',
+      'A colore asciutto, incrociali con altri nastri e punteggia l’orlo con il colore più intenso.',
     ],
   },
   snowShadows: {
@@ -368,7 +368,7 @@ export const ideaContent: typeof english = {
       'Stendi un cielo pesca tenue sopra un pendio bianco.',
       'Allunga ombre azzurre lungo il pendio dal punto in cui sorgeranno gli alberi.',
       'Rinforza l’inizio di ogni ombra con il blu lavanda.',
-      'Da asciutto, aggiungi alberi spogli con il colore più scuro.',
+      'A colore asciutto, aggiungi alberi spogli con il colore più scuro.',
     ],
   },
   shopfront: {
@@ -387,7 +387,7 @@ export const ideaContent: typeof english = {
     steps: [
       'Abbozza l’uccello lasciando bianche la gola e la macchia sul collo.',
       'Sfuma il petto dall’arancione chiaro al ruggine.',
-      'Copri testa e ala di turchese e, da asciutto, aggiungi brevi tratti blu intenso.',
+      'Copri testa e ala di turchese e, a colore asciutto, aggiungi brevi tratti blu intenso.',
       'Completa becco e occhio con il pennarello più scuro e un punto di gel bianco.',
     ],
   },

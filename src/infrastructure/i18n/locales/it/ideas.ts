@@ -30,7 +30,7 @@ export const ideas: typeof english = {
   },
   favorite: 'Preferita',
   noFavorites: {
-    title: 'Ancora nessuna preferita',
+    title: 'Ancora nessuna idea preferita',
     message: 'Apri un’idea e tocca il cuore per tenerla qui.',
     browse: 'Sfoglia le idee',
   },

@@ -46,15 +46,17 @@ export const importExport: typeof english = {
       owned: 'Non hai ancora nessuno di questi pennarelli.',
       rejected: 'Tutte le righe sono state riconosciute.',
     },
-    unownedCount_one: '{{count}} riga è esclusa perché non è segnata come posseduta.',
-    unownedCount_other: '{{count}} righe sono escluse perché non sono segnate come possedute.',
+    unownedCount_one:
+      '{{count}} riga è esclusa perché l’elenco non indica che hai quel pennarello.',
+    unownedCount_other:
+      '{{count}} righe sono escluse perché l’elenco non indica che hai quei pennarelli.',
     customMarker: 'Pennarello personale',
     changesTo: 'Diventa: {{values}}',
     line: 'Riga {{lineNumber}}',
     addAsCustom: 'Aggiungi come pennarello personale',
     addAllAsCustom: 'Aggiungi {{total}} pennarelli personali',
-    confirm_one: 'Importa {{count}} pennarello',
-    confirm_other: 'Importa {{count}} pennarelli',
+    confirm_one: 'Importa ({{count}})',
+    confirm_other: 'Importa ({{count}})',
     noChanges: 'Niente da importare',
     imported_one: '{{count}} pennarello importato',
     imported_other: '{{count}} pennarelli importati',
@@ -73,7 +75,7 @@ export const importExport: typeof english = {
   },
   failures: {
     empty: 'Nessun codice trovato. Copia prima un elenco o scegli un file che ne contenga uno.',
-    tooLarge: 'Questo elenco supera i {{megabytes}} MB. Dividilo e importa le parti.',
+    tooLarge: 'Questo elenco supera i {{megabytes}} MB. Dividilo e importa le parti.',
     tooManyRows: 'Questo elenco ha più di {{rowLimit}} righe. Dividilo e importa le parti.',
     notUtf8:
       'Questo file non è testo UTF-8. Salva il foglio di calcolo come «CSV UTF-8» e riprova.',

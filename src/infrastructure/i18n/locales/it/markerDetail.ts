@@ -16,7 +16,7 @@ export const markerDetail: typeof english = {
     none: 'Nessuno',
   },
   blend: {
-    title: 'Miscela',
+    title: 'Mescolanza',
     change: 'Cambia pennarello',
     pickerTitle: 'Mescola {{code}} con',
     result: 'Con {{marker}}: circa {{hex}}. Prova su un foglio di scarto.',
@@ -34,5 +34,5 @@ export const markerDetail: typeof english = {
     unknown:
       'Questo pennarello non è nel catalogo di questa versione. Tutto ciò che hai annotato resta salvato.',
   },
-  startPalette: 'Crea una palette',
+  startPalette: 'Crea palette',
 };

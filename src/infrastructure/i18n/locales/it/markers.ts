@@ -64,7 +64,7 @@ export const markers: typeof english = {
     pink: 'rosa fucsia',
     brown: 'marrone marroni',
     grey: 'grigio grigia grigi',
-    colorless: 'incolore incolori sfumino',
+    colorless: 'incolore incolori blender sfumino',
   },
   scopes: {
     owned: 'I miei pennarelli',

@@ -4,7 +4,7 @@ export const match: typeof english = {
   intro: {
     title: 'Trova ogni colore tra i tuoi pennarelli',
     message: 'Apri una foto di riferimento e toccala per vedere i tuoi pennarelli più simili.',
-    privacy: 'Le foto restano sul telefono e non vengono salvate',
+    privacy: 'Le foto restano sul dispositivo e non vengono salvate',
   },
   tryExample: 'Prova con un’immagine di esempio',
   hint: {
@@ -14,9 +14,9 @@ export const match: typeof english = {
   closestMarkers: 'I tuoi pennarelli più simili',
   bestInCatalog: 'Il migliore del catalogo',
   noMarkers: 'Aggiungi i tuoi pennarelli per vedere i più simili.',
-  keep: 'Tieni',
-  keptCount: 'Tenuto · {{total}}',
-  kept: 'Colori tenuti',
-  keptLimit: 'Puoi tenere fino a {{limit}} colori. Prima rimuovine uno.',
+  keep: 'Fissa',
+  keptCount: 'Fissati · {{total}}',
+  kept: 'Colori fissati',
+  keptLimit: 'Puoi fissare fino a {{limit}} colori. Prima rimuovine uno.',
   removePick: 'Rimuovi {{hex}}',
 };

@@ -1,9 +1,9 @@
 import type { palettes as english } from '../en/palettes';
 
 export const palettes: typeof english = {
-  saved: '“{{name}}” salvata in Palette',
-  deleted: '“{{name}}” eliminata',
-  save: 'Salva la palette',
+  saved: '«{{name}}» salvata in Palette',
+  deleted: '«{{name}}» eliminata',
+  save: 'Salva palette',
   rename: 'Rinomina',
   duplicate: 'Duplica',
   shareAsText: 'Condividi come testo',
@@ -15,7 +15,7 @@ export const palettes: typeof english = {
     scene: 'Scena',
     photo: 'Foto',
     import: 'Importata',
-    ai: 'Suggerimento dell’IA',
+    ai: 'Suggerimento IA',
     idea: 'Idea',
   },
   schemes: {
@@ -71,7 +71,7 @@ export const palettes: typeof english = {
   draft: {
     status: 'Bozza non salvata',
     title: 'Continuare la bozza?',
-    message: '“{{name}}” ha modifiche non salvate.',
+    message: '«{{name}}» ha modifiche non salvate.',
     continue: 'Continua',
   },
   picker: {
@@ -141,14 +141,14 @@ export const palettes: typeof english = {
     label: 'Testo della palette',
     hint: 'Puoi incollare l’intero messaggio',
     emptyClipboard: 'Non c’è testo negli appunti',
-    fallback: 'Il più vicino a {{code}} (sconosciuto)',
+    fallback: 'Sostituisce {{code}} (sconosciuto)',
     empty: {
       title: 'Hai ricevuto una palette?',
       message: 'Incolla il testo per vedere i pennarelli, e quali possiedi, prima di salvarla.',
     },
     errors: {
       textTooLong: 'Il testo è troppo lungo. Usa al massimo {{textLimit}} caratteri.',
-      missingHeader: 'Nessuna palette trovata. Includi la riga che inizia con “PALETTE v1|”.',
+      missingHeader: 'Nessuna palette trovata. Includi la riga che inizia con «PALETTE v1|».',
       multipleHeaders: 'Il testo contiene più palette. Incollane una alla volta.',
       newerVersion:
         'Questa palette viene da una versione più recente di Nibwise. Aggiorna l’app per importarla.',

@@ -1,8 +1,8 @@
 import type { photoPlan as english } from '../en/photoPlan';
 
 export const photoPlan: typeof english = {
-  open: 'Guardala con i miei pennarelli',
-  title: 'Piano della foto',
+  open: 'Vedi con i miei pennarelli',
+  title: 'Guida al colore',
   views: {
     photo: 'Foto',
     markers: 'Con i miei pennarelli',

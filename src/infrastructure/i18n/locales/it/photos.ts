@@ -8,7 +8,7 @@ export const photos: typeof english = {
   removed: 'Foto rimossa',
   missing: 'Questa foto non è disponibile',
   reading: 'Lettura della foto…',
-  notSaved: 'Questa foto resta sul telefono e non viene salvata',
+  notSaved: 'Questa foto resta sul dispositivo e non viene salvata',
   errors: {
     cameraUnavailable: 'Nessuna fotocamera disponibile. Scegli una foto.',
     unreadable: 'Impossibile leggere questa foto. Provane un’altra.',
@@ -17,7 +17,7 @@ export const photos: typeof english = {
   permission: {
     title: 'L’accesso alla fotocamera è disattivato',
     message:
-      'Nibwise ha bisogno della fotocamera per fotografare i colori. Le foto non lasciano mai il telefono. Consenti l’accesso nelle impostazioni o scegli una foto esistente.',
+      'Nibwise ha bisogno della fotocamera per fotografare i colori. Le foto non lasciano mai il dispositivo. Consenti l’accesso nelle impostazioni o scegli una foto esistente.',
     openSettings: 'Apri le impostazioni',
   },
   sampler: {

@@ -34,7 +34,7 @@ export const recipes: typeof english = {
   editor: {
     editTitle: 'Modifica ricetta',
     titleLabel: 'Titolo',
-    titleHint: 'Ad esempio «Pelle calda»',
+    titleHint: 'Ad esempio «Incarnato caldo»',
     titleRequired: 'Dai un titolo alla ricetta',
     stepsHint: 'Cosa stendere prima, e dove',
     addPhoto: 'Aggiungi una foto',

@@ -195,7 +195,7 @@ export const scenes: typeof english = {
   searchPlaceholder: 'Cerca scene',
   searchHint: 'Prova con qualcosa che vuoi disegnare, come «acqua», «luna» o «pelle».',
   categoryHint: 'Nessuna scena di questa categoria corrisponde alla tua ricerca.',
-  coverage: '{{coveredCount}} di {{targetCount}} colori',
+  coverage: 'Colori: {{coveredCount}} su {{targetCount}}',
   noMarkers: {
     message: 'Con almeno tre pennarelli utilizzabili, ogni scena appare nei tuoi colori.',
   },

@@ -4,7 +4,7 @@ export const settings: typeof english = {
   title: 'Impostazioni',
   appearance: 'Aspetto',
   language: 'Lingua',
-  systemLanguage: 'Come il dispositivo',
+  systemLanguage: 'Lingua del dispositivo',
   theme: 'Tema',
   themes: {
     system: 'Sistema',
@@ -18,14 +18,14 @@ export const settings: typeof english = {
     version: 'Versione {{version}}',
     independence: {
       title: 'Indipendente',
-      body: 'Nibwise non è affiliata ad alcuna marca di pennarelli né approvata da esse. I nomi di marche e prodotti appartengono ai rispettivi titolari.',
+      body: 'Nibwise non è affiliata ad alcuna marca di pennarelli né ne ha l’approvazione. I nomi di marche e prodotti appartengono ai rispettivi titolari.',
     },
     accuracy: {
       title: 'I colori sono approssimativi',
-      body: 'Quasi tutti i colori vengono dalle cartelle dei produttori, non dall’inchiostro reale. Carta, strati e schermo cambiano la resa, quindi fai prima una prova.',
+      body: 'La maggior parte dei colori viene dalle cartelle dei produttori, non dall’inchiostro reale. Carta, strati e schermo cambiano la resa, quindi fai prima una prova.',
     },
     privacy: {
-      title: 'Riservata',
+      title: 'Privacy',
       body: 'Collezione, foto e palette restano su questo dispositivo. Niente account, pubblicità o tracciamento.',
     },
     license: {

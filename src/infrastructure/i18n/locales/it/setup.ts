@@ -2,7 +2,7 @@ import type { setup as english } from '../en/setup';
 
 export const setup: typeof english = {
   tagline: 'Abbina, sfuma e progetta con i pennarelli che hai. Offline e senza account.',
-  start: 'Scegli i miei pennarelli',
+  start: 'Scegli i tuoi pennarelli',
   skip: 'Salta',
   progress: 'Passo {{step}} di {{total}}',
   brandsTitle: 'Quali marche hai?',

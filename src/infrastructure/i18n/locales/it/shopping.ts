@@ -10,7 +10,7 @@ export const shopping: typeof english = {
     remove: 'Rimuovi {{code}} dalla lista dei desideri',
     tick: 'Ho comprato {{code}}',
   },
-  title: 'Lista della spesa',
+  title: 'Lista acquisti',
   views: {
     items: 'La mia lista',
     buyNext: 'Consigli',
@@ -20,7 +20,7 @@ export const shopping: typeof english = {
   empty: {
     title: 'Ancora niente da comprare',
     message:
-      'Tocca il cuore sui pennarelli che vorresti. Quelli in esaurimento o secchi compaiono qui da soli.',
+      'Tocca il cuore sui pennarelli che vorresti. Quelli quasi finiti o secchi compaiono qui da soli.',
     action: 'Vedi i consigli',
   },
   refills: {
@@ -29,15 +29,15 @@ export const shopping: typeof english = {
     refilled: '{{code}} è di nuovo pieno',
   },
   buyNext: {
-    hint: 'Ciò che aggiunge di più alla tua collezione, a partire dal migliore.',
+    hint: 'Ciò che arricchisce di più la tua collezione, in ordine di utilità.',
     loading: 'Confronto di {{brand}} con i tuoi pennarelli…',
     nearest: {
       noGoodMatch: 'Non hai niente di simile.',
       rough: 'Il tuo {{marker}} gli somiglia solo un po’.',
       close: 'Il tuo {{marker}} è simile, ma non uguale.',
-      nearIdentical: 'Solo una sfumatura diversa dal tuo {{marker}}.',
+      nearIdentical: 'Si distingue appena dal tuo {{marker}}.',
     },
-    improves_one: 'Ti avvicina a {{count}} altro colore.',
+    improves_one: 'Ti avvicina a un altro colore.',
     improves_other: 'Ti avvicina ad altri {{count}} colori.',
     noMarkers: {
       title: 'Aggiungi pennarelli per avere consigli',

@@ -17,7 +17,7 @@ export const tools: typeof english = {
     },
     Blends: {
       title: 'Sfumature',
-      hint: 'I tuoi trii di chiaro, medio e scuro',
+      hint: 'I tuoi tris di chiaro, medio e scuro',
     },
     Recipes: {
       title: 'Ricette',
@@ -28,7 +28,7 @@ export const tools: typeof english = {
       hint: 'Ho già questo colore?',
     },
     ShoppingList: {
-      title: 'Lista della spesa',
+      title: 'Lista acquisti',
       hint: 'Desideri, ricariche e prossimi acquisti',
     },
     SwatchChart: {
@@ -36,11 +36,11 @@ export const tools: typeof english = {
       hint: 'Stampala a colori o vuota',
     },
     ChartReader: {
-      title: 'Leggi una cartella',
+      title: 'Leggi cartella colori',
       hint: 'Misura il tuo vero inchiostro da una foto',
     },
     CustomMarkerEditor: {
-      title: 'Aggiungi un pennarello personalizzato',
+      title: 'Aggiungi un pennarello personale',
       hint: 'Per una marca che non è in catalogo',
     },
     ImportExport: {

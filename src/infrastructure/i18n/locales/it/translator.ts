@@ -8,7 +8,7 @@ export const translator: typeof english = {
     detect: 'Rileva dal testo',
   },
   target: {
-    title: 'Traduci in',
+    title: 'Traduci per',
     any: 'Ai miei pennarelli',
     brand: 'Ai miei {{brand}}',
     all: 'Tutti i miei pennarelli',
