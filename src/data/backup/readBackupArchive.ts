@@ -1,3 +1,4 @@
+import { calculateSum } from '../../domain/common/statistics';
 import type { Services } from '../../domain/ports/services';
 import type { ZipEntry } from '../../domain/ports/zipArchive';
 import { getFileName } from '../files/paths';
@@ -39,7 +40,7 @@ async function listValidEntries(
   archivePath: string,
 ): Promise<ZipEntry[]> {
   const entries = await zipArchive.listEntries(archivePath).catch(throwUnreadableArchive);
-  const byteCount = entries.reduce((total, { size }) => total + size, 0);
+  const byteCount = calculateSum(entries.map(({ size }) => size));
   assertArchiveSize(entries.length, byteCount);
   const unsafeEntry = entries.find(({ path }) => UNSAFE_PATH.test(path));
   if (unsafeEntry) {

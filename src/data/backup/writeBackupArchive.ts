@@ -77,19 +77,19 @@ export function writeBackupArchive(
     await fileSystem.createDirectory(targetDirectory);
     let unreadablePhotoCount = 0;
     for (const [photoIndex, photoName] of photoNames.entries()) {
-      if (
-        !(await copyPhoto(
-          fileSystem,
-          `${sourceDirectory}/${photoName}`,
-          `${targetDirectory}/${photoName}`,
-        ))
-      ) {
+      const isCopied = await copyPhoto(
+        fileSystem,
+        `${sourceDirectory}/${photoName}`,
+        `${targetDirectory}/${photoName}`,
+      );
+      if (!isCopied) {
         unreadablePhotoCount++;
       }
       onProgress?.((photoIndex + 1) / photoNames.length);
     }
 
-    const path = `${await createWorkDirectory(services)}/nibwise-backup-${formatLocalDate(new Date(backup.createdAt))}.zip`;
+    const date = formatLocalDate(new Date(backup.createdAt));
+    const path = `${await createWorkDirectory(services)}/nibwise-backup-${date}.zip`;
     await zipArchive.createArchive(stagingDirectory, path);
     return { path, mimeType: 'application/zip', createdAt: backup.createdAt, unreadablePhotoCount };
   });

@@ -1,5 +1,6 @@
 import type { Point, Rectangle } from '../../domain/charts/homography';
 import { clamp } from '../../domain/common/clamp';
+import { calculateSum } from '../../domain/common/statistics';
 import { escapeXml } from './xmlText';
 
 /** `y` is the baseline. */
@@ -24,7 +25,7 @@ function estimateCharacterWidth(character: string): number {
 }
 
 function estimateTextWidth(characters: readonly string[]): number {
-  return characters.reduce((width, character) => width + estimateCharacterWidth(character), 0);
+  return calculateSum(characters.map(estimateCharacterWidth));
 }
 
 function truncateText(text: string, maxEmWidth: number): string {

@@ -40,6 +40,12 @@ export function findMarkersByCode(catalog: Catalog, code: string): CodeMatches {
   return { current: markersByCode.get(key) ?? [], aliased: markersByAlias.get(key) ?? [] };
 }
 
+/** Like findMarkersByCode, in one list with the current codes first. */
+export function listMarkersWithCode(catalog: Catalog, code: string): Marker[] {
+  const { current, aliased } = findMarkersByCode(catalog, code);
+  return current.concat(aliased);
+}
+
 /** Like findMarkersByCode, for every code that starts with `prefix`. */
 export function findMarkersByCodePrefix(catalog: Catalog, prefix: string): CodeMatches {
   const { markersByCode, markersByAlias, keysByInitial } = getCodeIndex(catalog);

@@ -1,7 +1,7 @@
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import { type CodeMatches, findMarkersByCode } from './codeLookup';
-import { splitWords } from './nameLookup';
+import { createNameKey } from './nameWords';
 
 /** Ohuhu renumbered its markers, and some old codes are now the codes of other colours. */
 export const CODE_NUMBERINGS = ['current', 'old'] as const;
@@ -23,8 +23,8 @@ function findMatchesInScope({ catalog, brandId, seriesId }: CodeScope, code: str
   return { current: current.filter(isInScope), aliased: aliased.filter(isInScope) };
 }
 
-function hasName(marker: Marker, name: string): boolean {
-  return splitWords(marker.name).join('') === splitWords(name).join('');
+export function hasName(marker: Marker, name: string): boolean {
+  return createNameKey(marker.name) === createNameKey(name);
 }
 
 /** True when `code` exists in both numberings, so that the numbering decides its marker. */

@@ -1,21 +1,12 @@
 import { groupBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
-import { normalizeText } from '../common/text';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
+import { splitWords } from './nameWords';
 
 interface WordEntry {
   word: string;
   inks: Marker[];
-}
-
-/** Splits `text` into normalized words. Makers spell both "gray" and "grey", so they are merged. */
-export function splitWords(text: string): string[] {
-  return (
-    normalizeText(text)
-      .replace(/gray/g, 'grey')
-      .match(/[^\s,/()&-]+/g) ?? []
-  );
 }
 
 /** The words of all ink names, grouped by their first character. */

@@ -1,5 +1,6 @@
-import { normalizeText } from '../common/text';
+import { containsEveryWord } from '../common/wordSearch';
 import type { Brand, Catalog, Series } from '../entities/catalog';
+import { createNameKey, splitBrandWords } from './nameWords';
 
 export interface BrandMatch {
   brand: Brand;
@@ -7,27 +8,20 @@ export interface BrandMatch {
   series?: Series;
 }
 
-/** Drops punctuation, so that "graphit" finds Graph'it and "winsor newton" finds Winsor & Newton. */
-function normalizeBrandText(text: string): string {
-  return normalizeText(text).replace(/['’&.-]/g, '');
-}
-
 /** Returns the bundled brands whose name, or name and series name, contain every word of `query`. */
 export function searchBrands(catalog: Catalog, query: string): BrandMatch[] {
-  const words = normalizeBrandText(query).split(/\s+/);
-
-  function containsEveryWord(text: string): boolean {
-    return words.every(word => normalizeBrandText(text).includes(word));
-  }
-
+  // Artists write a brand in the plural, as in "Copics".
+  const words = splitBrandWords(query).map(word => word.replace(/(?<=\w{4})s$/, ''));
   return catalog.brands
     .filter(brand => brand.seriesIds.length > 0)
     .flatMap((brand): BrandMatch[] => {
-      if (containsEveryWord(brand.name)) {
+      const brandKey = createNameKey(brand.name);
+      if (containsEveryWord(brandKey, words)) {
         return [{ brand }];
       }
       const series = catalog.series.find(
-        ({ brandId, name }) => brandId === brand.id && containsEveryWord(`${brand.name} ${name}`),
+        ({ brandId, name }) =>
+          brandId === brand.id && containsEveryWord(`${brandKey} ${createNameKey(name)}`, words),
       );
       return series ? [{ brand, series }] : [];
     });

@@ -33,6 +33,20 @@ test('narrows a code by a brand name', () => {
   expect(searchInkIds('copic b24')).toEqual(['copic:B24']);
 });
 
+test.each([
+  ['a series name', 'copic ciao b24', 'copic:B24'],
+  ['a spaced code after a brand', 'copic yr 02', 'copic:YR02'],
+  ['a typographic apostrophe', 'robin’s egg', 'copic:B02'],
+  ['a grey level without "No."', 'warm gray 5', 'copic:W-5'],
+  ['a British spelling', 'colourless', 'copic:0'],
+])('finds a marker by a query with %s', (_, query, expectedInkId) => {
+  expect(searchInkIds(query, 'copic')).toEqual([expectedInkId]);
+});
+
+test('ignores a space in a hex value', () => {
+  expect(searchInkIds('# 3A7BD5')).toEqual(searchInkIds('#3A7BD5'));
+});
+
 test('returns nothing for an incomplete hex value', () => {
   expect(searchInkIds('#3A7B')).toEqual([]);
 });

@@ -1,13 +1,16 @@
 import { convertHexToLab } from '../color/lab';
 import { parseHex } from '../color/srgb';
-import { groupBy, indexBy } from '../common/groupBy';
+import { groupBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
 import type { Catalog } from '../entities/catalog';
 import type { ColorFamily, Marker } from '../entities/marker';
 import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
 import { getInksByBrandId } from './brandInks';
-import { findMarkersByCode, findMarkersByCodePrefix } from './codeLookup';
-import { findInksByNamePrefix, splitWords } from './nameLookup';
+import { findMarkersByCodePrefix, listMarkersWithCode } from './codeLookup';
+import { getMarkersByInkId } from './distinctInks';
+import { findInksByNamePrefix } from './nameLookup';
+import { splitWords } from './nameWords';
+import { resolveMarkers } from './resolveMarker';
 
 export const HEX_RESULT_PAGE_SIZE = 60;
 
@@ -28,9 +31,6 @@ export interface SearchScope {
   familiesByWord: ReadonlyMap<string, ColorFamily>;
 }
 
-const getMarkersByInkId = memoizeByReference((markers: readonly Marker[]) =>
-  indexBy(markers, marker => marker.inkId),
-);
 const getInksByFamily = memoizeByReference((catalog: Catalog) =>
   groupBy(catalog.inks, ink => ink.family),
 );
@@ -40,19 +40,17 @@ const getBrandEntries = memoizeByReference((catalog: Catalog) =>
     inks,
   })),
 );
+const getSeriesEntries = memoizeByReference((catalog: Catalog) =>
+  catalog.series.map(({ name, markerIds }) => ({ words: splitWords(name), markerIds })),
+);
 
 /** Exact current codes rank first, then exact aliases, then prefixes. */
 function findByCode(catalog: Catalog, code: string): Marker[] {
-  const exactMatches = findMarkersByCode(catalog, code);
-  const prefixMatches = findMarkersByCodePrefix(catalog, code);
-  return exactMatches.current.concat(
-    exactMatches.aliased,
-    prefixMatches.current,
-    prefixMatches.aliased,
-  );
+  const { current, aliased } = findMarkersByCodePrefix(catalog, code);
+  return listMarkersWithCode(catalog, code).concat(current, aliased);
 }
 
-/** Returns the markers whose code, name, family or brand matches `word`, in that order. */
+/** Returns the markers whose code, name, family, brand or series matches `word`, in that order. */
 function findByWord({ catalog, familiesByWord }: SearchScope, word: string): Marker[] {
   const family = familiesByWord.get(word);
   const familyInks = (family && getInksByFamily(catalog).get(family)) ?? [];
@@ -63,10 +61,14 @@ function findByWord({ catalog, familiesByWord }: SearchScope, word: string): Mar
         words.some(brandWord => brandWord.startsWith(word)),
     )
     .flatMap(({ inks }) => inks);
+  const seriesMarkers = getSeriesEntries(catalog)
+    .filter(({ words }) => words.includes(word))
+    .flatMap(({ markerIds }) => resolveMarkers(catalog, markerIds));
   return findByCode(catalog, word).concat(
     findInksByNamePrefix(catalog, word),
     familyInks,
     brandInks,
+    seriesMarkers,
   );
 }
 
@@ -79,17 +81,21 @@ function findByEveryWord(scope: SearchScope, [firstWord, ...otherWords]: string[
   return matches;
 }
 
-function searchByText(scope: SearchScope, query: string): SearchResult[] {
+/** A space or a hyphen can also lie within a code: in all of `query` ("C-5") or at its end ("Copic C-5"). */
+function findByText(scope: SearchScope, query: string): Marker[] {
   const words = splitWords(query);
-  // Several words can also be one code with a space or a hyphen in it ("C-5").
-  const matches =
-    words.length > 1
-      ? findByCode(scope.catalog, query).concat(findByEveryWord(scope, words))
-      : findByEveryWord(scope, words);
+  const codeMatches = words.length > 1 ? findByCode(scope.catalog, query) : [];
+  const trailingCodeMatches =
+    words.length > 2
+      ? findByEveryWord(scope, [words.slice(-2).join(''), ...words.slice(0, -2)])
+      : [];
+  return codeMatches.concat(trailingCodeMatches, findByEveryWord(scope, words));
+}
 
+function searchByText(scope: SearchScope, query: string): SearchResult[] {
   const candidatesByInkId = getMarkersByInkId(scope.candidates);
   const matchingCandidates = new Set<Marker>();
-  for (const match of matches) {
+  for (const match of findByText(scope, query)) {
     const candidate = candidatesByInkId.get(match.inkId);
     if (candidate) {
       matchingCandidates.add(candidate);

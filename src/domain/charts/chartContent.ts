@@ -1,3 +1,4 @@
+import { listDistinctInks } from '../catalog/distinctInks';
 import { sortMarkers } from '../catalog/sortMarkers';
 import { groupBy } from '../common/groupBy';
 import { hasColor, isCustomMarker, type Marker } from '../entities/marker';
@@ -23,8 +24,7 @@ export function getDefaultPaperSize(languageTag = ''): PaperSize {
 
 /** Returns the first marker of each ink in `markers`, without blenders. */
 export function listChartInks(markers: readonly Marker[]): Marker[] {
-  const markersByInkId = groupBy(markers.filter(hasColor), ({ inkId }) => inkId);
-  return [...markersByInkId.values()].map(([marker]) => marker);
+  return listDistinctInks(markers.filter(hasColor));
 }
 
 /** Returns each brand of `ownedMarkers`, followed by its series when the user owns several. */

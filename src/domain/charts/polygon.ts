@@ -1,3 +1,4 @@
+import { calculateMean } from '../common/statistics';
 import type { Point } from './homography';
 
 export function calculateDistance(first: Point, second: Point): number {
@@ -6,8 +7,8 @@ export function calculateDistance(first: Point, second: Point): number {
 
 export function calculateCentroid(points: readonly Point[]): Point {
   return {
-    x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-    y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
+    x: calculateMean(points.map(({ x }) => x)),
+    y: calculateMean(points.map(({ y }) => y)),
   };
 }
 

@@ -1,6 +1,6 @@
 import { findMarkersByCode } from '../catalog/codeLookup';
 import { parseHex } from '../color/srgb';
-import { normalizeCode, normalizeText } from '../common/text';
+import { collapseWhitespace, normalizeCode, normalizeText } from '../common/text';
 import type { Catalog } from '../entities/catalog';
 import { CUSTOM_MARKER_LENGTH_LIMITS, type CustomMarkerValues } from '../entities/customMarker';
 import type { DiaryEntry } from '../entities/diaryEntry';
@@ -21,10 +21,6 @@ export function isValidBrandName(brandName: string): boolean {
 /** A code of only spaces and hyphens could never be looked up. */
 export function isValidCode(code: string): boolean {
   return normalizeCode(code) !== '';
-}
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** Returns `input` in its stored form, or undefined when a field is missing, invalid or too long. */

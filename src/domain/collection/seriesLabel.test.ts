@@ -16,6 +16,13 @@ test.each(['', 'Sketch', 'Touch Five', 'Copic or Ohuhu'])('finds no brand in %j'
   expect(parseSeriesLabel(catalog, label)).toBeUndefined();
 });
 
+test.each(['Copics', 'My Copic collection'])('reads %j as a brand without a series', label => {
+  expect(parseSeriesLabel(catalog, label)).toMatchObject({
+    brand: { id: 'copic' },
+    hasUnknownSeries: false,
+  });
+});
+
 test('reads every brand id as its brand', () => {
   const brands = catalog.brands.map(({ id }) => parseSeriesLabel(catalog, id).brand);
 

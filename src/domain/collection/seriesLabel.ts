@@ -1,8 +1,6 @@
+import { splitBrandWords } from '../catalog/nameWords';
 import { memoizeByReference } from '../common/memoize';
-import { normalizeText } from '../common/text';
 import type { Brand, Catalog } from '../entities/catalog';
-
-const FILLER_WORDS = new Set(['and', 'alcohol', 'marker', 'markers', 'pen', 'pens']);
 
 /** Makers outside the catalog use these too, so they never identify a brand. */
 const GENERIC_WORDS = new Set(
@@ -17,24 +15,17 @@ interface BrandVocabulary {
   allWords: Set<string>;
 }
 
-function splitLabel(label: string): string[] {
-  const words = normalizeText(label)
-    .replace(/['’]/g, '')
-    .split(/[\s&+/().,_-]/);
-  return words.filter(word => word !== '' && !FILLER_WORDS.has(word));
-}
-
 const getVocabularies = memoizeByReference((catalog: Catalog): BrandVocabulary[] =>
   catalog.brands
     .filter(brand => brand.seriesIds.length > 0)
     .map(brand => {
-      const brandWords = [...splitLabel(brand.name), brand.id];
+      const brandWords = [...splitBrandWords(brand.name), brand.id, `${brand.id}s`];
       const series = catalog.series
         .filter(({ brandId }) => brandId === brand.id)
         .map(({ id, name }) => ({
           seriesId: id,
-          nameWords: splitLabel(name),
-          idWords: splitLabel(id),
+          nameWords: splitBrandWords(name),
+          idWords: splitBrandWords(id),
         }));
       const seriesWords = series.flatMap(({ nameWords }) => nameWords);
       return { brand, brandWords, series, allWords: new Set([...brandWords, ...seriesWords]) };
@@ -67,7 +58,7 @@ export interface SeriesLabel {
  * Returns undefined unless `label` identifies exactly one bundled brand.
  */
 export function parseSeriesLabel(catalog: Catalog, label: string): SeriesLabel | undefined {
-  const words = splitLabel(label);
+  const words = splitBrandWords(label);
   const vocabularies = getVocabularies(catalog).filter(({ allWords }) =>
     words.some(word => allWords.has(word) && !GENERIC_WORDS.has(word)),
   );
@@ -87,5 +78,7 @@ export function parseSeriesLabel(catalog: Catalog, label: string): SeriesLabel |
 /** True when `text` has only words that occur in the names of bundled brands and series. */
 export function isSeriesLabelText(catalog: Catalog, text: string): boolean {
   const vocabularies = getVocabularies(catalog);
-  return splitLabel(text).every(word => vocabularies.some(({ allWords }) => allWords.has(word)));
+  return splitBrandWords(text).every(word =>
+    vocabularies.some(({ allWords }) => allWords.has(word)),
+  );
 }

@@ -19,6 +19,12 @@ export function convertLchToLab({ l, c, h }: Lch): Lab {
   return { l, a: c * Math.cos(h * RADIANS_PER_DEGREE), b: c * Math.sin(h * RADIANS_PER_DEGREE) };
 }
 
+/** Keeps L* and C*, so the result can lie outside the sRGB gamut. */
+export function rotateHue(lab: Lab, degrees: number): Lab {
+  const { l, c, h } = convertLabToLch(lab);
+  return convertLchToLab({ l, c, h: h + degrees });
+}
+
 /** Returns the shorter angle between two hues, 0–180 degrees. */
 export function calculateHueDistance(firstHue: number, secondHue: number): number {
   const distance = Math.abs(firstHue - secondHue) % 360;

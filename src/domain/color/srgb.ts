@@ -25,9 +25,9 @@ export const LINEAR_BY_BYTE: readonly number[] = Array.from({ length: 256 }, (_,
   decodeGamma(byte / 255),
 );
 
-/** Returns `#RRGGBB` for `#rgb` or `#rrggbb` in any case, otherwise undefined. */
+/** Returns `#RRGGBB` for `#rgb` or `#rrggbb` in any case and spacing, otherwise undefined. */
 export function parseHex(text: string): string | undefined {
-  const hex = text.trim().toUpperCase();
+  const hex = text.replace(/\s/g, '').toUpperCase();
   if (/^#[0-9A-F]{3}$/.test(hex)) {
     return hex.replace(/[0-9A-F]/g, '$&$&');
   }

@@ -9,8 +9,22 @@ export function normalizeText(text: string): string {
   return unaccented.toLowerCase().trim();
 }
 
-/** Returns `code` in NFKC and upper case, without spaces or hyphens, for comparing marker codes. */
+/** Returns `code` in NFKC and upper case, without spaces, invisible marks or hyphens. */
 export function normalizeCode(code: string): string {
   const composed = NON_ASCII.test(code) ? code.normalize('NFKC') : code;
-  return composed.toUpperCase().replace(/[\s\u2010-\u2015\u2212-]/g, '');
+  return composed.toUpperCase().replace(/[\s\u200b-\u2015\u2212-]/g, '');
+}
+
+/** Returns `text` on one line, with single spaces and none at either end. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Applies NFKC, removes invisible marks, and gives line breaks and hyphens one form each. */
+export function normalizePastedText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\u2010-\u2013\u2212]/g, '-');
 }

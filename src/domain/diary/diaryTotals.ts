@@ -1,4 +1,5 @@
 import { groupBy } from '../common/groupBy';
+import { calculateMean, calculateSum } from '../common/statistics';
 import type { DiaryEntry } from '../entities/diaryEntry';
 import { addMonths, getMonth } from './months';
 
@@ -16,16 +17,12 @@ export interface MonthTotals extends DiaryTotals {
   month: string;
 }
 
-function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function calculateTotals(entries: readonly DiaryEntry[]): DiaryTotals {
   const ratings = entries.map(({ rating }) => rating).filter(rating => rating !== undefined);
   return {
     artworkCount: entries.length,
-    hours: sumValues(entries.map(({ hours }) => hours ?? 0)),
-    averageRating: ratings.length > 0 ? sumValues(ratings) / ratings.length : undefined,
+    hours: calculateSum(entries.map(({ hours }) => hours ?? 0)),
+    averageRating: ratings.length > 0 ? calculateMean(ratings) : undefined,
   };
 }
 

@@ -1,4 +1,5 @@
 import { groupBy } from '../common/groupBy';
+import { selectPreferred } from '../common/selectPreferred';
 import type { Marker } from '../entities/marker';
 import { type Scheme, SCHEMES } from '../entities/palette';
 import { canBuildPalettes } from '../palettes/paletteRules';
@@ -13,14 +14,9 @@ export interface PaletteSuggestion {
 /** A base with less chroma gives a palette whose hues are hard to distinguish. */
 const MIN_PREFERRED_CHROMA = 30;
 
-function selectBase(familyMarkers: readonly Marker[], seed: number): Marker {
-  const saturatedMarkers = familyMarkers.filter(({ lch }) => lch.c >= MIN_PREFERRED_CHROMA);
-  const [base] = sampleItems(
-    saturatedMarkers.length > 0 ? saturatedMarkers : familyMarkers,
-    1,
-    seed,
-  );
-  return base;
+function selectBase(familyMarkers: Marker[], seed: number): Marker {
+  const candidates = selectPreferred(familyMarkers, ({ lch }) => lch.c >= MIN_PREFERRED_CHROMA);
+  return sampleItems(candidates, 1, seed)[0];
 }
 
 /** Returns a base marker and a scheme for each owned colour family. Both change with `localDate`. */

@@ -1,5 +1,6 @@
 import { convertHexToLab, convertLabToHex } from '../color/lab';
-import { convertLabToLch, convertLchToLab } from '../color/lch';
+import { rotateHue } from '../color/lch';
+import { calculateSum } from '../common/statistics';
 import type { Idea } from '../entities/idea';
 import type { Marker } from '../entities/marker';
 import { getMatchQuality } from '../matching/matchQuality';
@@ -28,13 +29,8 @@ function selectNearest(hexes: readonly string[], usableMarkers: readonly Marker[
   );
 }
 
-function rotateHue(hex: string, hueOffset: number): string {
-  const lch = convertLabToLch(convertHexToLab(hex));
-  return convertLabToHex(convertLchToLab({ ...lch, h: lch.h + hueOffset }));
-}
-
 function sumDeltaE(colors: readonly SnappedColor[]): number {
-  return colors.reduce((sum, { target }) => sum + target.deltaE, 0);
+  return calculateSum(colors.map(({ target }) => target.deltaE));
 }
 
 /** Keeps the hue of `hexes` unless it has a poor match and another hue matches better. */
@@ -42,7 +38,9 @@ function selectShades(hexes: readonly string[], usableMarkers: readonly Marker[]
   let shades = selectNearest(hexes, usableMarkers);
   if (shades.some(isPoorMatch)) {
     for (const hueOffset of ALTERNATIVE_HUE_OFFSETS) {
-      const rotatedHexes = hexes.map(hex => rotateHue(hex, hueOffset));
+      const rotatedHexes = hexes.map(hex =>
+        convertLabToHex(rotateHue(convertHexToLab(hex), hueOffset)),
+      );
       const rotatedShades = selectNearest(rotatedHexes, usableMarkers);
       if (sumDeltaE(rotatedShades) < sumDeltaE(shades)) {
         shades = rotatedShades;

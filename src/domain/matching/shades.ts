@@ -1,6 +1,7 @@
-import { calculateHueDistance } from '../color/lch';
+import { selectPreferred } from '../common/selectPreferred';
 import { hasColor, type Marker } from '../entities/marker';
 import { createColorIndex, findNearestMarkers } from './colorIndex';
+import { isSameHueFamily } from './hueFamily';
 
 export type ShadeDirection = 'lighter' | 'darker';
 
@@ -8,23 +9,9 @@ const MAX_HUE_DISTANCE = 20;
 /** The smallest L* step that reads as a different shade on paper. */
 const VISIBLE_LIGHTNESS_STEP = 5;
 
-/** Greys have no stable hue, so they pair with greys only. */
-function isSameHueFamily(base: Marker, candidate: Marker): boolean {
-  if (base.isGrey || candidate.isGrey) {
-    return base.isGrey && candidate.isGrey;
-  }
-  return calculateHueDistance(base.lch.h, candidate.lch.h) <= MAX_HUE_DISTANCE;
-}
-
 /** Identifies a grey scale such as Copic's "W-" or Ohuhu's "CG". */
 function getCodePrefix({ brandId, code }: Marker): string {
   return `${brandId}:${code.replace(/\d.*/, '')}`;
-}
-
-/** Returns the markers that satisfy `isPreferred`, or all of them when none does. */
-function selectPreferred(markers: Marker[], isPreferred: (marker: Marker) => boolean): Marker[] {
-  const preferredMarkers = markers.filter(isPreferred);
-  return preferredMarkers.length > 0 ? preferredMarkers : markers;
 }
 
 /** Returns the candidate nearest to `base` among those of its hue family that lie in `direction`. */
@@ -38,7 +25,10 @@ export function findShade(
   }
 
   let shades = candidates.filter(
-    marker => hasColor(marker) && getLightnessStep(marker) > 0 && isSameHueFamily(base, marker),
+    marker =>
+      hasColor(marker) &&
+      getLightnessStep(marker) > 0 &&
+      isSameHueFamily(base, marker, MAX_HUE_DISTANCE),
   );
   shades = selectPreferred(shades, marker => getLightnessStep(marker) >= VISIBLE_LIGHTNESS_STEP);
   if (base.isGrey) {

@@ -1,6 +1,6 @@
+import { listDistinctInks } from '../catalog/distinctInks';
 import { resolveMarker, resolveMarkers } from '../catalog/resolveMarker';
 import type { Lab } from '../color/lab';
-import { uniqueBy } from '../common/uniqueBy';
 import type { Catalog } from '../entities/catalog';
 import { MAX_PALETTE_COLOR_COUNT } from '../entities/limits';
 import { hasColor, type Marker } from '../entities/marker';
@@ -16,7 +16,7 @@ export function createPaletteColors(
   catalog: Catalog,
   markerIds: readonly string[],
 ): PaletteColor[] {
-  return uniqueBy(resolveMarkers(catalog, markerIds), ({ inkId }) => inkId)
+  return listDistinctInks(resolveMarkers(catalog, markerIds))
     .slice(0, MAX_PALETTE_COLOR_COUNT)
     .map(createPaletteColor);
 }

@@ -2,7 +2,7 @@ import type { Catalog } from '../entities/catalog';
 import { hasColor, type Marker } from '../entities/marker';
 import type { Palette, PaletteColor } from '../entities/palette';
 import type { Scene } from '../entities/scene';
-import { hasSimilarHue } from './snapTargets';
+import { isSameHueFamily } from '../matching/hueFamily';
 
 /** What palettes are built from. */
 export interface PaletteContext {
@@ -17,6 +17,7 @@ export type CandidateRule = (marker: Marker, otherMarkers: readonly Marker[]) =>
 
 export const MIN_USABLE_MARKER_COUNT = 3;
 const MIN_MONOCHROME_LIGHTNESS_GAP = 5;
+const MAX_MONOCHROME_HUE_DISTANCE = 30;
 
 export function canBuildPalettes(usableMarkers: readonly Marker[]): boolean {
   return usableMarkers.length >= MIN_USABLE_MARKER_COUNT;
@@ -54,12 +55,10 @@ function hasDistinctLightness(marker: Marker, otherMarkers: readonly Marker[]): 
 /** No palette repeats an ink. Lightness steps also stay in the base's hue and visibly apart. */
 export function getCandidateRule(palette: Palette, catalog: Catalog): CandidateRule {
   const base = getBaseMarker(palette, catalog);
-  if (base?.isGrey) {
-    return (marker, otherMarkers) => marker.isGrey && hasDistinctLightness(marker, otherMarkers);
-  }
-  if (base && palette.scheme === 'monochrome') {
+  if (base && (base.isGrey || palette.scheme === 'monochrome')) {
     return (marker, otherMarkers) =>
-      hasSimilarHue(marker, base.lch.h) && hasDistinctLightness(marker, otherMarkers);
+      isSameHueFamily(base, marker, MAX_MONOCHROME_HUE_DISTANCE) &&
+      hasDistinctLightness(marker, otherMarkers);
   }
   return hasDistinctInk;
 }

@@ -1,5 +1,4 @@
-import type { Lab } from '../color/lab';
-import { convertLabToLch, convertLchToLab } from '../color/lch';
+import { rotateHue } from '../color/lch';
 import { createRandomGenerator } from '../common/random';
 import type { Catalog } from '../entities/catalog';
 import type { Palette, PaletteColor } from '../entities/palette';
@@ -36,11 +35,6 @@ function filterHistory(
   inkIds: readonly string[],
 ): RegenerationHistory {
   return history.filter(entry => inkIds.every(inkId => entry.includes(inkId)));
-}
-
-function rotateHue(lab: Lab, degrees: number): Lab {
-  const { l, c, h } = convertLabToLch(lab);
-  return convertLchToLab({ l, c, h: h + degrees });
 }
 
 /** Changes the marker and keeps the target, so that repeated regeneration does not drift. */

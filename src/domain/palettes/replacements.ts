@@ -1,8 +1,7 @@
 import { resolveMarker } from '../catalog/resolveMarker';
 import type { Lab } from '../color/lab';
 import type { Catalog } from '../entities/catalog';
-import { hasColor } from '../entities/marker';
-import type { Marker } from '../entities/marker';
+import { hasColor, type Marker } from '../entities/marker';
 import type { Palette, PaletteColor } from '../entities/palette';
 import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
 import { listMarkers } from './paletteColors';

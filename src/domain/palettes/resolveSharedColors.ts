@@ -1,4 +1,4 @@
-import { findMarkersByCode } from '../catalog/codeLookup';
+import { listMarkersWithCode } from '../catalog/codeLookup';
 import { convertHexToLab } from '../color/lab';
 import { normalizeCode } from '../common/text';
 import { uniqueBy } from '../common/uniqueBy';
@@ -38,8 +38,7 @@ function findSharedMarker(catalog: Catalog, { seriesId, code }: SharedColor): Ma
   if (seriesId === CUSTOM_SERIES_ID) {
     return catalog.markersById.get(`${seriesId}:${code.toLowerCase()}`);
   }
-  const { current, aliased } = findMarkersByCode(catalog, code);
-  return [...current, ...aliased].find(marker => marker.seriesId === seriesId);
+  return listMarkersWithCode(catalog, code).find(marker => marker.seriesId === seriesId);
 }
 
 /** Keeps known codes, owned or not. An unknown code gets the nearest usable marker that is still unused. */

@@ -1,10 +1,10 @@
-import { findMarkersByCode } from '../catalog/codeLookup';
+import { listMarkersWithCode } from '../catalog/codeLookup';
 import { memoizeByReference } from '../common/memoize';
-import { normalizeText } from '../common/text';
+import { containsEveryWord, normalizeSearchText, splitSearchWords } from '../common/wordSearch';
 import type { Catalog } from '../entities/catalog';
 import type { Palette } from '../entities/palette';
 
-const getNormalizedName = memoizeByReference(({ name }: Palette) => normalizeText(name));
+const getNormalizedName = memoizeByReference(({ name }: Palette) => normalizeSearchText(name));
 
 /** Returns `palettes` with the newest first. */
 export function sortPalettes(palettes: Iterable<Palette>): Palette[] {
@@ -20,12 +20,11 @@ export function searchPalettes(
   query: string,
   catalog: Catalog,
 ): Palette[] {
-  const words = normalizeText(query).split(/\s+/);
-  const { current, aliased } = findMarkersByCode(catalog, query);
-  const markerIds = new Set([...current, ...aliased].map(({ id }) => id));
+  const words = splitSearchWords(query);
+  const markerIds = new Set(listMarkersWithCode(catalog, query).map(({ id }) => id));
   return palettes.filter(
     palette =>
-      words.every(word => getNormalizedName(palette).includes(word)) ||
+      containsEveryWord(getNormalizedName(palette), words) ||
       palette.colors.some(({ markerId }) => markerIds.has(markerId)),
   );
 }

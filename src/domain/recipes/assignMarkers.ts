@@ -1,5 +1,5 @@
+import { getMarkersByInkId } from '../catalog/distinctInks';
 import { indexBy } from '../common/groupBy';
-import { memoizeByReference } from '../common/memoize';
 import type { Marker } from '../entities/marker';
 import { solveAssignment } from '../matching/assignment';
 import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
@@ -10,10 +10,6 @@ export type Replacements = ReadonlyMap<string, string>;
 
 /** Exceeds every CIEDE2000 difference between sRGB colours. */
 const UNMATCHED_COST = 1000;
-
-const getMarkersByInkId = memoizeByReference((markers: readonly Marker[]) =>
-  indexBy(markers, ({ inkId }) => inkId),
-);
 
 /**
  * Gives `sources` distinct markers with the lowest total deltaE, keyed by the source's inkId.

@@ -1,10 +1,11 @@
-import { splitWords } from '../catalog/nameLookup';
+import { hasName } from '../catalog/codeNumbering';
+import { createNameKey, splitWords } from '../catalog/nameWords';
 import { groupBy, indexBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import type { Mention } from './mention';
-import { createNameKey, type RecipeLine, type Token } from './tokenizeRecipe';
+import type { RecipeLine, Token } from './tokenizeRecipe';
 
 /** Short forms, and the series names that are not also ordinary words. */
 const EXTRA_KEYWORDS_BY_BRAND_ID: Record<string, string[] | undefined> = {
@@ -97,7 +98,7 @@ export function findPrecedingBrand(
 }
 
 function scoreMention({ name, isOptional }: Mention, brandMarkers: readonly Marker[]): number {
-  if (name && brandMarkers.some(marker => createNameKey(marker.name) === createNameKey(name))) {
+  if (name && brandMarkers.some(marker => hasName(marker, name))) {
     return CODE_WITH_NAME_SCORE;
   }
   return isOptional ? OPTIONAL_MENTION_SCORE : MENTION_SCORE;

@@ -1,4 +1,5 @@
-import { findMarkersByCode } from '../catalog/codeLookup';
+import { listMarkersWithCode } from '../catalog/codeLookup';
+import { listDistinctInks } from '../catalog/distinctInks';
 import { groupBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
 import type { Catalog } from '../entities/catalog';
@@ -30,10 +31,7 @@ export function listCodeSpellings(text: string): string[] {
 
 /** Returns the markers of every brand whose current or old code is one of `spellings`. */
 export function findMarkersBySpellings(catalog: Catalog, spellings: readonly string[]): Marker[] {
-  return spellings.flatMap(spelling => {
-    const { current, aliased } = findMarkersByCode(catalog, spelling);
-    return current.concat(aliased);
-  });
+  return spellings.flatMap(spelling => listMarkersWithCode(catalog, spelling));
 }
 
 /** True when any brand has a code that `text` can stand for. */
@@ -44,5 +42,5 @@ export function isCatalogCode(catalog: Catalog, text: string): boolean {
 /** Returns one marker for each ink, of any brand, that `text` can stand for. */
 export function findInksByCode(catalog: Catalog, text: string): Marker[] {
   const markers = findMarkersBySpellings(catalog, listCodeSpellings(text));
-  return Array.from(groupBy(markers, ({ inkId }) => inkId).values(), ([marker]) => marker);
+  return listDistinctInks(markers);
 }

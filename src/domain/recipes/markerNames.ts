@@ -1,9 +1,10 @@
+import { createNameKey } from '../catalog/nameWords';
 import { groupBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
 import type { Catalog } from '../entities/catalog';
 import { hasColor, type Marker } from '../entities/marker';
 import { isListSeparator, type Mention } from './mention';
-import { createNameKey, getTextBetween, type RecipeLine, type TextRange } from './tokenizeRecipe';
+import { getTextBetween, type RecipeLine, type TextRange } from './tokenizeRecipe';
 
 interface NameMatch extends TextRange {
   text: string;

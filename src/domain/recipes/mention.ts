@@ -1,5 +1,5 @@
-import { indexBy } from '../common/groupBy';
 import { normalizeCode } from '../common/text';
+import { uniqueBy } from '../common/uniqueBy';
 import type { Marker } from '../entities/marker';
 import type { RecipeLine, TextRange } from './tokenizeRecipe';
 
@@ -30,6 +30,8 @@ export function isListSeparator(text: string): boolean {
 }
 
 export function listDistinctCodes(mentions: readonly Mention[]): string[] {
-  const mentionsByCode = indexBy(mentions, ({ text }) => normalizeCode(text));
-  return Array.from(mentionsByCode.values(), ({ text }) => text);
+  return uniqueBy(
+    mentions.map(({ text }) => text),
+    normalizeCode,
+  );
 }

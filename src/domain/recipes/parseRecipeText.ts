@@ -1,5 +1,6 @@
 import type { CodeNumbering } from '../catalog/codeNumbering';
-import { indexBy } from '../common/groupBy';
+import { listDistinctInks } from '../catalog/distinctInks';
+import { normalizePastedText } from '../common/text';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import { detectBrandIds } from './brandDetection';
@@ -8,12 +9,7 @@ import { groupMentions } from './groupMentions';
 import { findNameMentions } from './markerNames';
 import { listDistinctCodes, type Mention } from './mention';
 import { type ParseOptions, resolveMentions } from './resolveMentions';
-import {
-  normalizeRecipeText,
-  type RecipeLine,
-  type TextRange,
-  tokenizeRecipe,
-} from './tokenizeRecipe';
+import { type RecipeLine, type TextRange, tokenizeRecipe } from './tokenizeRecipe';
 
 export interface RecipeGroup {
   label?: string;
@@ -62,7 +58,7 @@ function createParsedRecipe(
   );
   const groups = groupMentions(lines, recognizedMentions).map(group => {
     const markers = group.mentions.flatMap(mention => markersByMention.get(mention) ?? []);
-    return { label: group.label, markers: [...indexBy(markers, ({ inkId }) => inkId).values()] };
+    return { label: group.label, markers: listDistinctInks(markers) };
   });
   const isAmbiguous = brandIds.length > 1 && recognizedMentions.some(mention => !mention.brandId);
 
@@ -93,7 +89,7 @@ export function parseRecipeText(
   brandId?: string,
   options: ParseOptions = {},
 ): ParsedRecipe {
-  const normalizedText = normalizeRecipeText(text);
+  const normalizedText = normalizePastedText(text);
   const lines = tokenizeRecipe(catalog, normalizedText);
   const codeMentions = lines.flatMap(line => findCodeMentions(catalog, line));
   const resultFromCodes = createParsedRecipe(catalog, lines, codeMentions, brandId, options);

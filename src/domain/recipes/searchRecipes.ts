@@ -1,15 +1,15 @@
 import { resolveMarkers } from '../catalog/resolveMarker';
 import { memoizeByReference } from '../common/memoize';
-import { normalizeCode, normalizeText } from '../common/text';
+import { normalizeSearchText, splitSearchWords } from '../common/wordSearch';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import type { Recipe } from '../entities/recipe';
 
 const getRecipeText = memoizeByReference(({ title, steps }: Recipe) =>
-  normalizeText(`${title} ${steps}`),
+  normalizeSearchText(`${title} ${steps}`),
 );
 const getMarkerText = memoizeByReference(({ code, name, brandName }: Marker) =>
-  normalizeText(`${code} ${normalizeCode(code)} ${name} ${brandName}`),
+  normalizeSearchText(`${code} ${name} ${brandName}`),
 );
 
 /** Returns the recipes whose title, steps or markers contain every word of `query`, newest first. */
@@ -18,7 +18,7 @@ export function searchRecipes(
   recipes: readonly Recipe[],
   query: string,
 ): Recipe[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(query);
 
   function containsWord(recipe: Recipe, word: string): boolean {
     return (

@@ -1,4 +1,4 @@
-import { splitWords } from '../catalog/nameLookup';
+import { createNameKey } from '../catalog/nameWords';
 import type { Catalog } from '../entities/catalog';
 import { isCatalogCode } from './codeSpellings';
 import { maskNoise } from './maskNoise';
@@ -36,23 +36,6 @@ const DECIMAL = '\\d{1,4}(?:\\.\\d+)+';
 const FAMILY = "[A-Z]{1,3}\\d?0['’]s\\b";
 const TOKEN_PATTERN = new RegExp(`${FAMILY}|(${CODE})|${DECIMAL}|${WORD_CHARACTER}+`, 'g');
 const CODE_LETTERS = /^[A-Z]{1,4}$/;
-
-/** Applies NFKC, and gives line breaks and hyphens one form each. */
-export function normalizeRecipeText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/[\u00ad\u200b\u200e\u2060\ufeff]/g, '')
-    .replace(/[\u2010-\u2013\u2212]/g, '-');
-}
-
-/** Returns the same key for "Warm Gray No.5" and "warm grey 5". */
-export function createNameKey(name: string): string {
-  return splitWords(name)
-    .join(' ')
-    .replace('colour', 'color')
-    .replace(/\bno\b|[^a-z0-9]/g, '');
-}
 
 function createToken(kind: Token['kind'], text: string, start: number): Token {
   return { kind, text, nameKey: createNameKey(text), start, end: start + text.length };
@@ -93,7 +76,7 @@ function tokenizeLine(catalog: Catalog, text: string): Token[] {
   return tokens;
 }
 
-/** Splits the result of normalizeRecipeText into lines of tokens. */
+/** Splits the result of normalizePastedText into lines of tokens. */
 export function tokenizeRecipe(catalog: Catalog, normalizedText: string): RecipeLine[] {
   const lines: RecipeLine[] = [];
   let offset = 0;

@@ -1,3 +1,4 @@
+import { listDistinctInks } from '../catalog/distinctInks';
 import type { SearchResult } from '../catalog/searchMarkers';
 import { calculateDeltaE } from '../color/deltaE';
 import { indexBy } from '../common/groupBy';
@@ -105,11 +106,8 @@ export function translateRecipe(
   replacements: Replacements = new Map(),
 ): TranslatedGroup[] {
   return splitIntoBlends(groups).flatMap(blendGroups => {
-    const sourcesByInkId = indexBy(
-      blendGroups.flatMap(({ markers }) => markers),
-      ({ inkId }) => inkId,
-    );
-    const steps = translateBlend([...sourcesByInkId.values()], target, replacements);
+    const sources = listDistinctInks(blendGroups.flatMap(({ markers }) => markers));
+    const steps = translateBlend(sources, target, replacements);
     const stepsByInkId = indexBy(steps, ({ source }) => source.inkId);
     return blendGroups.map(({ label, markers }) => ({
       label,

@@ -1,6 +1,7 @@
 import type { Collection } from '../collection/collection';
 import type { Catalog } from '../entities/catalog';
 import { hasColor, type Marker } from '../entities/marker';
+import { getAvailability } from '../palettes/availability';
 
 /** The markers that a recipe is translated into. Colour indexes are cached per array, so reuse it. */
 export interface TranslationTarget {
@@ -23,9 +24,8 @@ export function createTranslationTarget(
     return brandIds.has(marker.brandId);
   }
 
-  function hasInk({ inkId }: Marker): boolean {
-    const inkLevel = collection.ownedInksById.get(inkId)?.inkLevel;
-    return inkLevel !== undefined && inkLevel !== 'dry';
+  function hasInk(marker: Marker): boolean {
+    return getAvailability(collection, marker) === 'available';
   }
 
   const blenders = collection.inks.filter(ink => !hasColor(ink) && hasInk(ink));

@@ -1,4 +1,4 @@
-import { normalizeText } from '../common/text';
+import { containsEveryWord, normalizeSearchText, splitSearchWords } from '../common/wordSearch';
 import type { Scene } from '../entities/scene';
 
 /** A scene with its normalized texts in one language. */
@@ -7,13 +7,6 @@ export interface SceneSearchEntry {
   titleText: string;
   /** The title and every keyword. */
   fullText: string;
-}
-
-/** Keyboards differ in their apostrophes and hyphens, and not all have ß. */
-function normalizeSearchText(text: string): string {
-  return normalizeText(text)
-    .replace(/ß/g, 'ss')
-    .replace(/[\s'’,.-]+/g, ' ');
 }
 
 export function createSceneSearchEntry(
@@ -30,14 +23,9 @@ export function createSceneSearchEntry(
 
 /** Returns the scenes that contain every word of `query`. Matches in the title come first. */
 export function searchScenes(entries: readonly SceneSearchEntry[], query: string): Scene[] {
-  const words = normalizeSearchText(query).split(' ');
-
-  function hasEveryWord(text: string): boolean {
-    return words.every(word => text.includes(word));
-  }
-
-  const matches = entries.filter(({ fullText }) => hasEveryWord(fullText));
-  const titleMatches = matches.filter(({ titleText }) => hasEveryWord(titleText));
-  const keywordMatches = matches.filter(({ titleText }) => !hasEveryWord(titleText));
+  const words = splitSearchWords(query);
+  const matches = entries.filter(({ fullText }) => containsEveryWord(fullText, words));
+  const titleMatches = matches.filter(({ titleText }) => containsEveryWord(titleText, words));
+  const keywordMatches = matches.filter(({ titleText }) => !containsEveryWord(titleText, words));
   return [...titleMatches, ...keywordMatches].map(({ scene }) => scene);
 }

@@ -1,8 +1,8 @@
-import { findMarkersByCode } from '../catalog/codeLookup';
+import { listMarkersWithCode } from '../catalog/codeLookup';
+import { listDistinctInks } from '../catalog/distinctInks';
 import type { Collection } from '../collection/collection';
 import type { Lab } from '../color/lab';
 import { memoizeByReference } from '../common/memoize';
-import { uniqueBy } from '../common/uniqueBy';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
@@ -58,7 +58,5 @@ export function checkMarker(
  * brand a current code precedes an alias.
  */
 export function findInksByCode(catalog: Catalog, collection: Collection, code: string): Marker[] {
-  const { current, aliased } = findMarkersByCode(catalog, code);
-  const inks = uniqueBy([...current, ...aliased], marker => marker.inkId);
-  return sortByOwnedBrand(inks, collection);
+  return sortByOwnedBrand(listDistinctInks(listMarkersWithCode(catalog, code)), collection);
 }

@@ -1,6 +1,7 @@
 import { calculateDeltaE } from '../color/deltaE';
 import type { Marker, MarkerMatch } from '../entities/marker';
 import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
+import { type BoundedColor, calculateLightnessBound } from '../matching/nearestSearch';
 
 export interface PurchaseSuggestion {
   marker: Marker;
@@ -12,7 +13,7 @@ export interface PurchaseSuggestion {
 
 /** An ink of the range. It is both a colour to be matched and a candidate for purchase. */
 interface RangeEntry {
-  marker: Marker;
+  color: BoundedColor<Marker>;
   nearestMatch: MarkerMatch;
   /** The difference from the nearest marker that is usable or already suggested. */
   remainingDeltaE: number;
@@ -25,17 +26,13 @@ const SUGGESTION_COUNT = 10;
 /** Compares `entries[firstIndex]` with each later entry. `entries` is sorted by ascending L*. */
 function linkNeighbors(entries: readonly RangeEntry[], firstIndex: number): void {
   const first = entries[firstIndex];
-  const firstLab = first.marker.lab;
   for (let secondIndex = firstIndex + 1; secondIndex < entries.length; secondIndex++) {
     const second = entries[secondIndex];
-    const secondLab = second.marker.lab;
-    // The lightness term is a lower bound of CIEDE2000, and far cheaper.
-    const meanOffset = Math.abs((firstLab.l + secondLab.l) / 2 - 50);
-    const minDeltaE = (secondLab.l - firstLab.l) / (1 + 0.015 * meanOffset);
-    if (minDeltaE >= first.remainingDeltaE && minDeltaE >= second.remainingDeltaE) {
+    const maxDeltaE = Math.max(first.remainingDeltaE, second.remainingDeltaE);
+    if (calculateLightnessBound(first.color, second.color) >= maxDeltaE * maxDeltaE) {
       continue;
     }
-    const deltaE = calculateDeltaE(firstLab, secondLab);
+    const deltaE = calculateDeltaE(first.color, second.color);
     if (deltaE < second.remainingDeltaE) {
       first.neighbors.push({ entry: second, deltaE });
     }
@@ -64,13 +61,13 @@ function findBestCandidate(entries: readonly RangeEntry[]): RangeEntry | undefin
 
 /** Lowers every `remainingDeltaE` as if `candidate` had been bought. */
 function applyPurchase(candidate: RangeEntry): PurchaseSuggestion {
-  const { marker, nearestMatch, neighbors } = candidate;
+  const { color, nearestMatch, neighbors } = candidate;
   const improvedNeighbors = neighbors.filter(({ entry, deltaE }) => deltaE < entry.remainingDeltaE);
   for (const { entry, deltaE } of improvedNeighbors) {
     entry.remainingDeltaE = deltaE;
   }
   candidate.remainingDeltaE = 0;
-  return { marker, nearestMatch, improvedInkCount: improvedNeighbors.length };
+  return { marker: color.marker, nearestMatch, improvedInkCount: improvedNeighbors.length };
 }
 
 /**
@@ -88,11 +85,11 @@ export function* suggestPurchases(
   }
   const usableIndex = getColorIndex(usableMarkers);
   const entries: RangeEntry[] = [];
-  for (const { marker } of getColorIndex(rangeInks)) {
-    const [nearestMatch] = findNearestMarkers(usableIndex, marker.lab, 1);
+  for (const color of getColorIndex(rangeInks)) {
+    const [nearestMatch] = findNearestMarkers(usableIndex, color, 1);
     // An ink that is matched exactly can neither improve nor be improved.
     if (nearestMatch.deltaE > 0) {
-      entries.push({ marker, nearestMatch, remainingDeltaE: nearestMatch.deltaE, neighbors: [] });
+      entries.push({ color, nearestMatch, remainingDeltaE: nearestMatch.deltaE, neighbors: [] });
     }
     yield;
   }
