@@ -6,8 +6,8 @@ import {
   generatedPaletteArbitrary,
 } from '../../../test/support/palettes';
 import { convertHexToLab } from '../../domain/color/lab';
+import { collapseWhitespace } from '../../domain/common/text';
 import { listMarkerIds } from '../../domain/palettes/paletteColors';
-import { normalizePaletteName } from '../../domain/palettes/paletteName';
 import { resolveSharedColors } from '../../domain/palettes/resolveSharedColors';
 import { formatPaletteText, parsePaletteText } from './paletteText';
 
@@ -71,7 +71,7 @@ test('round-trips any name', () => {
     fc.property(fc.string({ unit, maxLength: 7 }), name => {
       const text = formatPaletteText(createSavedPalette(['B24'], { name }), catalog);
 
-      expect(parsePaletteText(text).palette.name).toBe(normalizePaletteName(name));
+      expect(parsePaletteText(text).palette.name).toBe(collapseWhitespace(name));
     }),
   );
 });
@@ -82,6 +82,10 @@ test.each([
   ['changed case', 'palette V1|Harbour|TRIAD\nCOPIC-SKETCH:B24|#8acef3'],
   ['spaces around separators', 'PALETTE v1 | Harbour | triad\n copic-sketch : B24 | #8ACEF3 '],
   ['email quoting', `> ${HEADER}\n> ${COLOR_LINE}`],
+  ['a bullet and a timestamp', `${HEADER}\n- ${COLOR_LINE} 10:41 PM`],
+  ['emphasis and a code fence', `*${HEADER}*\n_${COLOR_LINE}_\n~~~`],
+  ['spaces for line breaks', `${HEADER} ${COLOR_LINE}`],
+  ['a typographic hyphen', CLEAN_TEXT.replace('-', '\u2011')],
   ['invisible marks', `\uFEFF${HEADER}\n\u200E${COLOR_LINE}`],
 ])('reads text with %s like clean text', (_, text) => {
   expect(parsePaletteText(text).palette).toEqual({

@@ -1,8 +1,8 @@
 import { convertLabToHex } from '../../domain/color/lab';
+import { collapseWhitespace, normalizePastedText } from '../../domain/common/text';
 import type { Catalog } from '../../domain/entities/catalog';
 import { MAX_PASTED_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../domain/entities/limits';
 import { type Palette, type Scheme, SCHEMES } from '../../domain/entities/palette';
-import { normalizePaletteName } from '../../domain/palettes/paletteName';
 import type { SharedColor } from '../../domain/palettes/resolveSharedColors';
 
 export interface SharedPalette {
@@ -22,9 +22,10 @@ const FORMAT_VERSION = 1;
 /** Not anchored, because chat apps put the sender before the first line. */
 const HEADER_PATTERN = /PALETTE\s+v(\d+)\s*\|(.*)/i;
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]/;
-/** White space, zero-width and direction marks, and the quote prefix of an email reply. */
-const IGNORED_CHARACTER_PATTERN = /[\s\u200B-\u200F\u202A-\u202E>]/g;
-const COLOR_LINE_PATTERN = /^([\w-]+):([^|]+)\|(#[0-9A-F]{6})$/i;
+/** Not anchored either, so that bullets, quoting and timestamps around a colour are ignored. */
+const COLOR_PATTERN =
+  /(?<![a-z\d])([a-z][\w-]{0,59}) ?: ?([^|:]{1,60}?) ?\| ?#? ?([\da-f]{6})(?![a-z\d])/gi;
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
 
 /** A marker that the catalog lacks is written with its target colour, or left out when it has none. */
 export function formatPaletteText(
@@ -35,25 +36,33 @@ export function formatPaletteText(
     const hex = catalog.markersById.get(markerId)?.hex ?? (targetLab && convertLabToHex(targetLab));
     return hex ? [`${markerId}|${hex}`] : [];
   });
-  const header = `PALETTE v${FORMAT_VERSION}|${normalizePaletteName(name)}|${scheme ?? source}`;
+  const header = `PALETTE v${FORMAT_VERSION}|${collapseWhitespace(name)}|${scheme ?? source}`;
   return [header, ...colorLines].join('\n');
 }
 
 /** The name can contain `|`, so only the last field is the scheme or source. */
 function parseHeaderFields(fieldText: string): Pick<SharedPalette, 'name' | 'scheme'> {
   const fields = fieldText.split('|');
-  const lastField = fields.length > 1 ? fields.pop()?.trim().toLowerCase() : undefined;
+  const lastField = fields.length > 1 ? fields.pop()?.toLowerCase() : undefined;
   return {
-    name: normalizePaletteName(fields.join('|')),
-    scheme: SCHEMES.find(scheme => scheme === lastField),
+    name: collapseWhitespace(fields.join('|')),
+    scheme: SCHEMES.find(scheme => lastField?.includes(scheme)),
   };
 }
 
-function parseColorLine(line: string): SharedColor | undefined {
-  const match = COLOR_LINE_PATTERN.exec(line);
-  return match
-    ? { seriesId: match[1].toLowerCase(), code: match[2], hex: match[3].toUpperCase() }
-    : undefined;
+function parseColors(line: string): SharedColor[] {
+  const matches = collapseWhitespace(normalizePastedText(line)).matchAll(COLOR_PATTERN);
+  return Array.from(matches, ([, seriesId, code, digits]) => ({
+    seriesId: seriesId.toLowerCase(),
+    code,
+    hex: `#${digits.toUpperCase()}`,
+  }));
+}
+
+/** A single-line field, such as a comment box, replaces the line breaks with spaces. */
+function splitLines(text: string): string[] {
+  const hasLineBreaks = LINE_BREAK_PATTERN.test(text.trim());
+  return (hasLineBreaks ? text : text.replace(COLOR_PATTERN, '\n$&')).split(LINE_BREAK_PATTERN);
 }
 
 /** Text before the header and blank lines are ignored. Other lines that are not colours are counted. */
@@ -61,7 +70,7 @@ export function parsePaletteText(text: string): PaletteTextResult {
   if (text.length > MAX_PASTED_TEXT_LENGTH) {
     return { status: 'textTooLong' };
   }
-  const lines = text.split(LINE_BREAK_PATTERN);
+  const lines = splitLines(text);
   const headers = lines.flatMap((line, lineIndex) => {
     const match = HEADER_PATTERN.exec(line);
     return match ? [{ lineIndex, version: Number(match[1]), fieldText: match[2] }] : [];
@@ -77,16 +86,21 @@ export function parsePaletteText(text: string): PaletteTextResult {
   if (name.length > MAX_TITLE_LENGTH) {
     return { status: 'nameTooLong' };
   }
-  const bodyLines = lines
+  const colorsByLine = lines
     .slice(lineIndex + 1)
-    .map(line => line.replace(IGNORED_CHARACTER_PATTERN, ''))
-    .filter(line => line !== '');
-  const colors = bodyLines.map(parseColorLine).filter(color => color !== undefined);
+    .filter(line => LETTER_OR_DIGIT_PATTERN.test(line))
+    .map(parseColors);
+  const colors = colorsByLine.flat();
   if (colors.length === 0) {
     return { status: 'noColors' };
   }
   return {
     status: 'parsed',
-    palette: { name, scheme, colors, malformedLineCount: bodyLines.length - colors.length },
+    palette: {
+      name,
+      scheme,
+      colors,
+      malformedLineCount: colorsByLine.filter(lineColors => lineColors.length === 0).length,
+    },
   };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { collapseWhitespace } from '../../../domain/common/text';
 import { MAX_TITLE_LENGTH } from '../../../domain/entities/limits';
-import { normalizePaletteName } from '../../../domain/palettes/paletteName';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
@@ -33,7 +33,7 @@ export function PaletteNameSheet({
 
   const submitName = handleSubmit(({ name }) => {
     onClose();
-    onSubmit(normalizePaletteName(name));
+    onSubmit(collapseWhitespace(name));
   });
 
   async function requestClose(): Promise<void> {
