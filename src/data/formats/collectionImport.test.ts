@@ -28,6 +28,11 @@ describe('CSV', () => {
     ['a quantity of 0', 'brand,code,qty\nCiao,B24,2\nCiao,E00,0\nCiao,C-5,'],
     ['yes and no', 'brand,code,owned\nCiao,B24,yes\nCiao,E00,No\nCiao,C-5,TRUE'],
     ['a checklist', 'brand,code,owned\nCiao,B24,x\nCiao,E00,\nCiao,C-5,x'],
+    ['emoji and a dash as marks', 'brand,code,have it\nCiao,B24,✅\nCiao,E00,-\nCiao,C-5,✔️'],
+    ['a hint in a header', 'brand,code,Owned (Y/N)\nCiao,B24,Y\nCiao,E00,N\nCiao,C-5,Y'],
+    ['a number sign in a header', 'Brand,Colour #\nCiao,B24\nCiao,C-5'],
+    ['a column per series', 'brand,code,Sketch,Ciao\nCopic,B24,,x\nCopic,E00,,\nCopic,C-5,no,yes'],
+    ['an invisible mark in a code', 'brand,code\nCiao,\u200BB24\nCiao,C-5'],
     ['an empty owned column', 'brand,code,owned\nCiao,B24,\nCiao,C-5,'],
   ])('reads %s', (_, text) => {
     expect(parseCollectionText(text, catalog)).toMatchObject({
@@ -73,6 +78,12 @@ describe('CSV', () => {
     });
   });
 
+  test('does not take a hex value for the name of an old Ohuhu colour', () => {
+    expect(parseCollectionText('brand,code,colour\nOhuhu,R22,#F8D0D0', catalog).entries).toEqual([
+      { markerId: 'ohuhu-honolulu:R22' },
+    ]);
+  });
+
   test('counts titles, empty lines and line breaks in cells in lineNumber', () => {
     const text = 'Title\nbrand,code,note\n\nCopic,B24,"one\ntwo"\nCopic,ZZ9,';
 
@@ -88,6 +99,10 @@ describe('text lists', () => {
     ['a title, a heading and bullets', 'My markers\n=====\n**Copic Ciao**\n- B24\n- C-5'],
     ['a numbered list with names', 'Copic Ciao:\n1. B24 Sky\n2. C-5 (Cool Gray 5)'],
     ['a label on every line', 'Copic Ciao B24\nCopic\tCiao\tC-5'],
+    ['any symbol as a bullet', 'Copic Ciao\n◦ B24\n•C-5'],
+    ['check boxes', 'Copic Ciao\n- [x] B24\n- [ ] E00\n☐ E11\n☑ C-5'],
+    ['quantities', 'Ciao: B24 x2, 3 x C-5'],
+    ['a colon between code and name', 'Ciao\nB24: Sky\nC-5: Cool Gray'],
     ['names between codes', 'Ciao: B24 Sky C-5 Cool Gray'],
   ])('reads %s', (_, text) => {
     expect(parseCollectionText(text, catalog)).toMatchObject({
@@ -99,9 +114,39 @@ describe('text lists', () => {
   test.each([
     ['a series below its brand', 'Copic\nClassic: B24', { markerId: 'copic-classic:B24' }],
     ['an ink level', 'Ciao: B24 (low)', { markerId: 'copic-ciao:B24', inkLevel: 'low' }],
+    [
+      'a name and an ink level',
+      'Honolulu: R22 Ballet Pink (running out)',
+      { markerId: 'ohuhu-honolulu:R22', inkLevel: 'low' },
+    ],
     ['a code that is also a series word', 'Stylefile 168', { markerId: 'stylefile-marker:168' }],
   ])('reads %s', (_, text, expectedEntry) => {
     expect(parseCollectionText(text, catalog).entries).toEqual([expectedEntry]);
+  });
+
+  test.each(['und', 'et', 'y', 'e'])(
+    'does not take the conjunction "%s" for a name',
+    conjunction => {
+      expect(parseCollectionText(`Honolulu: R22 ${conjunction} R27`, catalog).entries).toEqual([
+        { markerId: 'ohuhu-honolulu:R22' },
+        { markerId: 'ohuhu-honolulu:R27' },
+      ]);
+    },
+  );
+
+  test('applies a second label on a line to the codes after it', () => {
+    expect(parseCollectionText('Ciao: B24; Honolulu: R22, R27', catalog).entries).toEqual([
+      TWO_ENTRIES[0],
+      { markerId: 'ohuhu-honolulu:R22' },
+      { markerId: 'ohuhu-honolulu:R27' },
+    ]);
+  });
+
+  test('rejects two numbers of which either can be the quantity', () => {
+    expect(parseCollectionText('Arrtx: 2 x 25', catalog)).toMatchObject({
+      entries: [],
+      rejectedRows: [{ value: '2 x 25' }],
+    });
   });
 
   test('reports an unknown code with its line', () => {
@@ -121,6 +166,7 @@ describe('refused texts', () => {
     ['a header without rows', 'brand,code\n', { cause: 'empty' }],
     ['a header without a code column', 'brand,name\nCopic,Sky', { cause: 'missingCodeColumn' }],
     ['a table without a header', 'Arrtx,OROS,8,2', { cause: 'missingCodeColumn' }],
+    ['a table with unknown headers', 'brand,pen,stock\nArrtx,8,2', { cause: 'missingCodeColumn' }],
     ['an unclosed quote', 'code,note\nB24,"a\nE00,b', { cause: 'invalidQuotes', lineNumber: 2 }],
     ['too many characters', 'a'.repeat(MAX_COLLECTION_BYTE_COUNT + 1), { cause: 'tooLarge' }],
     [

@@ -29,7 +29,7 @@ function readRows(text: string, catalog: Catalog): RowsResult {
     return { cause: 'lineTooLong', lineNumber: longLineIndex + 1 };
   }
   const header = findCsvHeader(lines);
-  const result = header ? readCsvRows(lines, header) : readListRows(catalog, lines);
+  const result = header ? readCsvRows(catalog, lines, header) : readListRows(catalog, lines);
   return 'rows' in result && result.rows.length === 0 ? { cause: 'empty' } : result;
 }
 

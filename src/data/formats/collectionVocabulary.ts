@@ -25,7 +25,7 @@ const COLUMN_TERMS: Record<Column, TermLists> = {
     'gamma',
   ],
   code: [
-    'code, color code, colour code, marker code, color number, colour number, marker number, color no, colour no',
+    'code, new code, color code, colour code, marker code, color number, colour number, marker number, color no, colour no',
     'código, código de color',
     'farbcode, farbnummer, farb-nr',
     'code couleur, référence',
@@ -71,7 +71,7 @@ const COLUMN_TERMS: Record<Column, TermLists> = {
     'quantità',
   ],
   owned: [
-    'owned, own, have, in collection',
+    'owned, own, have, in collection, own it, have it, got it, I own, I have, do I own it, do I have it',
     'tengo, lo tengo',
     'vorhanden, im besitz, besitz',
     'possédé',
@@ -102,18 +102,18 @@ const INK_LEVEL_TERMS: Record<InkLevel, TermLists> = {
 
 const ANSWER_TERMS: Record<'yes' | 'no', TermLists> = {
   yes: [
-    'yes, y, true, x, owned, ✓, ✔',
+    'yes, y, true, x, owned, ✓, ✔, ✅, ☑',
     'sí, verdadero',
     'ja, wahr',
     'oui, vrai',
     'sim, verdadeiro',
     'vero',
   ],
-  no: ['no, n, false, not owned', 'falso', 'nein, falsch', 'non, faux', 'não'],
+  no: ['no, n, false, not owned, ❌, ☐', 'falso', 'nein, falsch', 'non, faux', 'não'],
 };
 
 function normalizeTerm(text: string): string {
-  return normalizeText(text).replace(/[\s_.:?#()'’-]/g, '');
+  return normalizeText(text).replace(/[\s_.:?#()'’-]|\ufe0f/g, '');
 }
 
 export interface Term<Meaning> {
@@ -137,8 +137,12 @@ const COLUMNS_BY_TERM = indexTerms(COLUMN_TERMS);
 const INK_LEVELS_BY_TERM = indexTerms(INK_LEVEL_TERMS);
 const ANSWERS_BY_TERM = indexTerms(ANSWER_TERMS);
 
+/** Reads "Colour #" as "Colour no", and ignores a hint in brackets, as in "Owned (Y/N)". */
 export function parseColumnName(text: string): Term<Column> | undefined {
-  return COLUMNS_BY_TERM.get(normalizeTerm(text));
+  const spellings = new Set([text.replace(/(?<=\w ?)#/, 'no'), text, text.split('(')[0]]);
+  return Array.from(spellings, spelling => COLUMNS_BY_TERM.get(normalizeTerm(spelling))).find(
+    Boolean,
+  );
 }
 
 export function parseInkLevel(text: string): InkLevel | undefined {
@@ -148,6 +152,11 @@ export function parseInkLevel(text: string): InkLevel | undefined {
 /** False for blank text and for decoration such as `-----` or a Markdown code fence. */
 export function hasContent(text: string): boolean {
   return /[^\s`~=_*#|,;:"-]/.test(text);
+}
+
+/** Returns `cell` trimmed, or an empty string when it holds only a placeholder dash. */
+export function removePlaceholder(cell: string): string {
+  return cell.trim().replace(/^[-–—]+$/, '');
 }
 
 /** Reads a quantity, a yes or a no. Returns undefined for any other text. */

@@ -4,7 +4,7 @@ import { type Column, parseColumnName } from './collectionVocabulary';
 export interface CsvHeader {
   lineIndex: number;
   delimiter: string;
-  cellCount: number;
+  cells: readonly string[];
   cellIndexes: ReadonlyMap<Column, number>;
 }
 
@@ -27,7 +27,7 @@ function findCellIndexes(cells: readonly string[]): Map<Column, number> {
 
 function readHeader(line: string, lineIndex: number, delimiter: string): CsvHeader {
   const [cells = []] = Papa.parse<string[]>(line.slice(0, MAX_HEADER_LENGTH), { delimiter }).data;
-  return { lineIndex, delimiter, cellCount: cells.length, cellIndexes: findCellIndexes(cells) };
+  return { lineIndex, delimiter, cells, cellIndexes: findCellIndexes(cells) };
 }
 
 /** From 3 for a certain header down to 0 for a line that is none. */

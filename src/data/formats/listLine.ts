@@ -1,36 +1,25 @@
-import { findMarkersByCode } from '../../domain/catalog/codeLookup';
 import { isSeriesLabelText, parseSeriesLabel } from '../../domain/collection/seriesLabel';
+import { normalizePastedText } from '../../domain/common/text';
 import type { Catalog } from '../../domain/entities/catalog';
+import { isKnownCode, isLetteredCode } from './listItems';
 
-export interface ListItem {
-  code: string;
-  /** The words after the code, without brackets. */
-  description: string;
-}
-
-export interface ListLine {
-  /** The brand or series that starts the line. Empty when there is none. */
+/** The part of a line between two separators. */
+export interface ListSegment {
+  /** The brand or series that starts the segment. Empty when there is none. */
   label: string;
-  /** The non-empty texts between the separators after the label. */
-  segments: string[];
+  /** The text after the label. */
+  text: string;
 }
 
-const BULLET_PATTERN = /^(?:[-*•–]|#+|\d+[.)]) /;
+/** An item number, a checked box or any symbols. */
+const BULLET_PATTERN = /^(?:\d+[.)] |\[x\]|[^\p{L}\d]){1,10}/iu;
+const UNCHECKED_BOX_PATTERN = /^\W{0,4}(?:\[ ?\]|[☐⬜❌])/;
 const MARKUP_PATTERN = /["“”*`]/g;
 const COUNT_PATTERN = /\(\d+\)/g;
-const SEPARATOR_PATTERN = /[,;|/]| and /;
-const LETTERED_CODE_PATTERN = /^[a-z]{1,4}-?\d/i;
+/** "e" and "y" are also code letters, so they separate only after a complete code. */
+const SEPARATOR_PATTERN = /[,;|/]| (?:and|und|et) |(?<=\d) [ey] /;
 const MAX_LABEL_WORD_COUNT = 6;
 const MAX_TABLE_CELL_COUNT = 20;
-
-function isKnownCode(catalog: Catalog, text: string): boolean {
-  const { current, aliased } = findMarkersByCode(catalog, text);
-  return current.length + aliased.length > 0;
-}
-
-export function isCodeLike(catalog: Catalog, text: string): boolean {
-  return /^\d/.test(text) || LETTERED_CODE_PATTERN.test(text) || isKnownCode(catalog, text);
-}
 
 function isExactLabel(catalog: Catalog, text: string): boolean {
   return (
@@ -38,10 +27,16 @@ function isExactLabel(catalog: Catalog, text: string): boolean {
   );
 }
 
-/** Returns the text before the colon, or else the leading words that name a bundled brand. */
+/** A series name in the shape of a code, such as Finecolour's EF100, is not one. */
+export function containsCode(catalog: Catalog, text: string): boolean {
+  return text.split(/[ ,;]/).some(word => isLetteredCode(word) && isKnownCode(catalog, word));
+}
+
+/** Returns the text before the colon unless it has a code, or else the leading words that name a bundled brand. */
 function findLabel(catalog: Catalog, text: string): string {
-  if (text.includes(':')) {
-    return text.slice(0, text.indexOf(':'));
+  const [colonPrefix] = text.split(':', 1);
+  if (colonPrefix !== text && !containsCode(catalog, colonPrefix) && !/^\d+$/.test(colonPrefix)) {
+    return colonPrefix;
   }
   const words = text.split(/[ ,;|]/, MAX_LABEL_WORD_COUNT);
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
@@ -54,53 +49,42 @@ function findLabel(catalog: Catalog, text: string): string {
   return '';
 }
 
+function readSegment(catalog: Catalog, text: string): ListSegment {
+  const label = findLabel(catalog, text);
+  return {
+    label: label.trim(),
+    text: text
+      .slice(label.length)
+      .replace(/^:|\.$/g, '')
+      .trim(),
+  };
+}
+
 /**
  * True for a row such as `Copic,Sketch,E00,low,2`, which has a brand in a cell of its own and cells
  * that only a header could explain.
  */
 export function isTableRow(catalog: Catalog, line: string): boolean {
   const cells = line.replace(MARKUP_PATTERN, '').split(/[,;\t]/, MAX_TABLE_CELL_COUNT);
+  if (cells.length < 3 || !cells.some(cell => isExactLabel(catalog, cell))) {
+    return false;
+  }
   const otherCells = cells.filter(cell => !isSeriesLabelText(catalog, cell));
-  return (
-    cells.some(cell => isExactLabel(catalog, cell)) &&
-    otherCells.length > 1 &&
-    !otherCells.every(cell => LETTERED_CODE_PATTERN.test(cell.trim()))
-  );
+  return otherCells.length > 1 && !otherCells.every(cell => isLetteredCode(cell.trim()));
+}
+
+export function isUncheckedLine(line: string): boolean {
+  return UNCHECKED_BOX_PATTERN.test(line);
 }
 
 /** Splits a line such as `Copic Ciao (2): E00, R20` or `- Copic E00`. Whitespace must be collapsed. */
-export function splitListLine(catalog: Catalog, line: string): ListLine {
-  const text = line
-    .normalize('NFKC')
+export function splitListLine(catalog: Catalog, line: string): ListSegment[] {
+  const plainLine = normalizePastedText(line)
     .replace(BULLET_PATTERN, '')
     .replace(MARKUP_PATTERN, '')
     .replace(COUNT_PATTERN, '');
-  const label = findLabel(catalog, text);
-  const segments = text
-    .slice(label.length)
-    .replace(/^:|\.$/g, '')
-    .split(SEPARATOR_PATTERN);
-  return {
-    label: label.trim(),
-    segments: segments.map(segment => segment.trim()).filter(segment => segment !== ''),
-  };
-}
-
-/** Reads "C 3" as one code, "E00 E11" as two, and "C3 Cool Grey 3" as a code with a description. */
-export function readListItems(catalog: Catalog, segment: string): ListItem[] {
-  const words = segment.split(/[ ()[\]]/).filter(word => !/^[-–&+]?$/.test(word));
-  if (isKnownCode(catalog, segment) || !isCodeLike(catalog, words[0] ?? '')) {
-    return [{ code: segment, description: '' }];
-  }
-  const wordGroups: string[][] = [];
-  for (const word of words) {
-    const lastGroup = wordGroups[wordGroups.length - 1];
-    const isAfterDescription = lastGroup !== undefined && lastGroup.length > 1;
-    if (isAfterDescription ? LETTERED_CODE_PATTERN.test(word) : isCodeLike(catalog, word)) {
-      wordGroups.push([word]);
-    } else {
-      lastGroup.push(word);
-    }
-  }
-  return wordGroups.map(([code, ...otherWords]) => ({ code, description: otherWords.join(' ') }));
+  // The first label is read before splitting, because it can contain a separator.
+  const { label, text } = readSegment(catalog, plainLine);
+  const segments = text.split(SEPARATOR_PATTERN).map(part => readSegment(catalog, part.trim()));
+  return [{ label, text: '' }, ...segments];
 }

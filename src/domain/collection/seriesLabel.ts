@@ -82,3 +82,12 @@ export function isSeriesLabelText(catalog: Catalog, text: string): boolean {
     vocabularies.some(({ allWords }) => allWords.has(word)),
   );
 }
+
+/** True when `text` is the name of a bundled series, with or without its brand. */
+export function isSeriesName(catalog: Catalog, text: string): boolean {
+  const words = splitBrandWords(text);
+  return getVocabularies(catalog).some(({ brandWords, series }) => {
+    const name = words.filter(word => !brandWords.includes(word)).join(' ');
+    return name !== '' && series.some(({ nameWords }) => nameWords.join(' ') === name);
+  });
+}
