@@ -1,3 +1,4 @@
+import { isSameGreyScale } from '../catalog/greyScale';
 import { selectPreferred } from '../common/selectPreferred';
 import { hasColor, type Marker } from '../entities/marker';
 import { createColorIndex, findNearestMarkers } from './colorIndex';
@@ -8,11 +9,6 @@ export type ShadeDirection = 'lighter' | 'darker';
 const MAX_HUE_DISTANCE = 20;
 /** The smallest L* step that reads as a different shade on paper. */
 const VISIBLE_LIGHTNESS_STEP = 5;
-
-/** Identifies a grey scale such as Copic's "W-" or Ohuhu's "CG". */
-function getCodePrefix({ brandId, code }: Marker): string {
-  return `${brandId}:${code.replace(/\d.*/, '')}`;
-}
 
 /** Returns the candidate nearest to `base` among those of its hue family that lie in `direction`. */
 export function findShade(
@@ -31,8 +27,6 @@ export function findShade(
       isSameHueFamily(base, marker, MAX_HUE_DISTANCE),
   );
   shades = selectPreferred(shades, marker => getLightnessStep(marker) >= VISIBLE_LIGHTNESS_STEP);
-  if (base.isGrey) {
-    shades = selectPreferred(shades, marker => getCodePrefix(marker) === getCodePrefix(base));
-  }
+  shades = selectPreferred(shades, marker => isSameGreyScale(base, marker));
   return findNearestMarkers(createColorIndex(shades), base.lab, 1)[0]?.marker;
 }

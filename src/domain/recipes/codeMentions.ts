@@ -1,6 +1,6 @@
 import { findMarkersByCode } from '../catalog/codeLookup';
 import type { Catalog } from '../entities/catalog';
-import { findPrecedingBrand, isSeriesCode } from './brandDetection';
+import { findPrecedingBrand, isSeriesCode, UNCATALOGED_BRAND_ID } from './brandKeywords';
 import {
   findInksBySerialNumber,
   findMarkersBySpellings,
@@ -97,6 +97,7 @@ function readCodeList(catalog: Catalog, line: RecipeLine, tokenIndexes: number[]
     const isRequired =
       isListed ||
       ownName !== undefined ||
+      (brandId === UNCATALOGED_BRAND_ID && text.length >= MIN_PROSE_NUMBER_LENGTH) ||
       (kind === 'code' && (isUpperCase(token) || candidates.length > 0));
     const isOptional =
       !isRequired &&

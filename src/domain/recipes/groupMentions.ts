@@ -1,6 +1,6 @@
 import { groupBy } from '../common/groupBy';
 import type { Mention } from './mention';
-import { readHeading, readInlineLabel } from './recipeLabels';
+import { readHeading, readInlineLabel, readTrailingLabel } from './recipeLabels';
 import type { RecipeLine } from './tokenizeRecipe';
 
 export interface MentionGroup {
@@ -37,6 +37,24 @@ function splitRows(lines: readonly RecipeLine[], mentions: readonly Mention[]): 
   return rows;
 }
 
+/**
+ * Splits the unlabelled row "E00, E11 (skin), E29 (hair)" after each label. Text after a single first
+ * code, or after some lists and not the last, is a remark on one marker and splits nothing.
+ */
+function splitAtTrailingLabels(row: Row): Row[] {
+  const { mentions } = row;
+  const labels = mentions.map((mention, index) => readTrailingLabel(mention, mentions[index + 1]));
+  if (row.label || row.isUnderHeading || !mentions[0].isListed || !labels[labels.length - 1]) {
+    return [row];
+  }
+  const endIndexes = labels.flatMap((label, index) => (label ? index + 1 : []));
+  return endIndexes.map((endIndex, rowIndex) => ({
+    ...row,
+    label: labels[endIndex - 1],
+    mentions: mentions.slice(endIndexes[rowIndex - 1] ?? 0, endIndex),
+  }));
+}
+
 /** Decides whether the unlabelled `row` belongs to `group`, which ends with `previousRow`. */
 function isContinuation(row: Row, previousRow: Row, group: MentionGroup): boolean {
   const isWrappedList = previousRow.mentions[0].line.maskedText.trimEnd().endsWith(',');
@@ -51,7 +69,8 @@ export function groupMentions(
   mentions: readonly Mention[],
 ): MentionGroup[] {
   const groups: MentionGroup[] = [];
-  splitRows(lines, mentions).forEach((row, rowIndex, rows) => {
+  const rows = splitRows(lines, mentions).flatMap(splitAtTrailingLabels);
+  rows.forEach((row, rowIndex) => {
     const group = groups[groups.length - 1];
     if (group && !row.label && isContinuation(row, rows[rowIndex - 1], group)) {
       row.mentions.forEach(mention => group.mentions.push(mention));

@@ -28,6 +28,7 @@ const NOISE_PATTERNS: Record<string, RegExp> = {
   dimensions: /\b\d\d?[x×]\d\d?\b/gi,
   quantity: /\b\d\d? ?[x×](?!\w)|(?<![a-z])[x×] ?\d\d?\b/gi,
   listItemNumber: /^\s*\d\d?[.)](?!\d)/g,
+  inlineItemNumber: /(?<=[\d.;] )[1-9]\)(?= [a-z])/gi,
   toneRank: /(?<=\d)\(\d\)/g,
   measurement: new RegExp(`(?<![\\w-])\\d{1,4} ?(?:${UNITS})\\b`, 'g'),
   count: new RegExp(`(?<![\\w.-])[1-9]\\d{0,3}[ -](?=${COUNTED_NOUNS})`, 'gi'),

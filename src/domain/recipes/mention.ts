@@ -21,7 +21,7 @@ export interface Mention extends TextRange {
   isOptional: boolean;
 }
 
-const PUNCTUATION = '[\\s,;/&+<>|~#*·•・、›»→⇒➡\\ufe0f—\'"‘’“”-]*';
+const PUNCTUATION = '[\\s,;/&+<>|~#*·•・、›»→⇒\\u2794-\\u27be\\ufe0f—\'"‘’“”-]*';
 const CONJUNCTION = 'and|or|then|y|o|und|oder|et|ou|e|no\\.?';
 const LIST_SEPARATOR = new RegExp(`^${PUNCTUATION}(?:(?:${CONJUNCTION})${PUNCTUATION})?$`, 'i');
 

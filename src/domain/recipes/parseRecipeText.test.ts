@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { catalog } from '../../../test/support/markers';
+import { createEffectiveCatalog } from '../catalog/effectiveCatalog';
 import { parseRecipeText } from './parseRecipeText';
 
 function parseMarkers(text, brandId?, options?) {
@@ -25,6 +26,9 @@ describe('notations', () => {
     ['lower case', 'v12 and v15', 'V12 V15'],
     ['hyphens as separators', 'Y11-Y15-Y19', 'Y11 Y15 Y19'],
     ['greys with and without a hyphen', 'N-2, N4, N–6', 'N-2 N-4 N-6'],
+    ['a range of greys', 'T2-T5', 'T-2 T-3 T-4 T-5'],
+    ['three hyphenated greys as a list', 'T1-T3-T5', 'T-1 T-3 T-5'],
+    ['any arrow as a separator', 'RV63➜66', 'RV63 RV66'],
     ['a space within a code', 'BG 10 and YR 02', 'BG10 YR02'],
     ['numbers that share a prefix', 'RV63, 66, 69', 'RV63 RV66 RV69'],
     ['the letter O for zero', 'EOO, BO2, W-O', 'E00 B02 W-0'],
@@ -65,6 +69,7 @@ describe('text that resembles codes', () => {
   test.each([
     ['a step number', 'Step 4 - WG1'],
     ['a list item number', '4. WG1'],
+    ['item numbers within a line', '1) WG1 2) let it dry'],
     ['a count', 'WG1, 3 layers'],
     ['a quantity', 'WG1 x2'],
     ['a measurement', 'WG1 on 120 gsm A5 paper'],
@@ -97,6 +102,17 @@ describe('groups', () => {
     ['a table', '| Sky | B00, B02 |\n| Sand | E31, E33 |'],
   ])('reads labels written with %s', (_notation, text) => {
     expect(parseGroups(text)).toEqual(['Sky: B00 B02', 'Sand: E31 E33']);
+  });
+
+  test.each(['B00, B02 (sea), E31, E33 (dune)', 'B00 B02 - sea\nE31 E33 - dune'])(
+    'reads the trailing labels of %j',
+    text => {
+      expect(parseGroups(text)).toEqual(['sea: B00 B02', 'dune: E31 E33']);
+    },
+  );
+
+  test('keeps markers with a remark each in one group', () => {
+    expect(parseGroups('B00 (base), B02 (shadow)')).toEqual(['B00 B02']);
   });
 
   test('starts a group for each unlabelled row', () => {
@@ -142,6 +158,32 @@ describe('brand detection', () => {
     const markers = parseMarkers('Copic Sketch E11 under Ohuhu R22, R27', 'copic');
 
     expect(markers.map(({ inkId }) => inkId)).toEqual(['copic:E11', 'ohuhu:R22', 'ohuhu:R27']);
+  });
+
+  test.each(['Tombow 850', 'I used my Tombows.\nSkin: 850, 873'])(
+    'reports the numbers of an uncataloged brand in %j',
+    text => {
+      expect(parseRecipeText(text, catalog)).toMatchObject({
+        groups: [],
+        unknownCodes: expect.arrayContaining(['850']),
+      });
+    },
+  );
+
+  test('reads an uncataloged brand once the user has added its marker', () => {
+    const customMarker = {
+      id: 'custom:a',
+      brandName: 'Tombow',
+      code: '850',
+      name: '',
+      hex: '#FBE0D0',
+    };
+    const { groups } = parseRecipeText(
+      'Tombow 850',
+      createEffectiveCatalog(catalog, [customMarker], []),
+    );
+
+    expect(groups).toMatchObject([{ markers: [{ id: 'custom:a' }] }]);
   });
 
   test('does not apply the second brand of a conversion title', () => {

@@ -1,10 +1,10 @@
 import type { CodeNumbering } from '../catalog/codeNumbering';
-import { listDistinctInks } from '../catalog/distinctInks';
 import { normalizePastedText } from '../common/text';
 import type { Catalog } from '../entities/catalog';
 import type { Marker } from '../entities/marker';
 import { detectBrandIds } from './brandDetection';
 import { findCodeMentions } from './codeMentions';
+import { listGroupMarkers } from './groupMarkers';
 import { groupMentions } from './groupMentions';
 import { findNameMentions } from './markerNames';
 import { listDistinctCodes, type Mention } from './mention';
@@ -56,10 +56,10 @@ function createParsedRecipe(
   const recognizedMentions = mentions.filter(
     mention => markersByMention.has(mention) || !mention.isOptional,
   );
-  const groups = groupMentions(lines, recognizedMentions).map(group => {
-    const markers = group.mentions.flatMap(mention => markersByMention.get(mention) ?? []);
-    return { label: group.label, markers: listDistinctInks(markers) };
-  });
+  const groups = groupMentions(lines, recognizedMentions).map(group => ({
+    label: group.label,
+    markers: listGroupMarkers(catalog, group.mentions, markersByMention),
+  }));
   const isAmbiguous = brandIds.length > 1 && recognizedMentions.some(mention => !mention.brandId);
 
   return {

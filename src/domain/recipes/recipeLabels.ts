@@ -7,6 +7,7 @@ const MAX_IMPLICIT_LABEL_WORD_COUNT = 3;
 const CLAUSE_BOUNDARY = /[.,;:!?|。、\t]/;
 const DECORATION = /^[^\p{L}]+|[\s*_"”\]】]+$/gu;
 const IMPLICIT_LABEL_END = /[-—=~→(|\]】\t][ >*]*$/;
+const TRAILING_LABEL = /^ ?\(([\p{L} '’]+)\)|^ [-—=] ([\p{L} '’]+)(?:[,;.]|$)/u;
 const SENTENCE_END = /[.!?]\s*$/;
 
 /** Returns the last clause of `text` without bullets and emphasis marks, if it is short enough. */
@@ -58,6 +59,15 @@ export function readInlineLabel(
     colonIndex >= 0 ? extractLabel(text.slice(0, colonIndex)) : undefined,
   ];
   return labels.find(label => label && label !== mention.name && label !== previous?.name);
+}
+
+/** Reads "E11 (skin)" and "E11 - skin" between `mention` and `next` on their line. */
+export function readTrailingLabel(mention: Mention, next: Mention | undefined): string | undefined {
+  const match = TRAILING_LABEL.exec(getTextBetween(mention.line, mention, next));
+  const label = match
+    ? extractLabel(match[1] ?? match[2], MAX_IMPLICIT_LABEL_WORD_COUNT)
+    : undefined;
+  return label === mention.name ? undefined : label;
 }
 
 /** Returns the label that `line`, which has no mentions, gives to the lines below it. */
