@@ -55,13 +55,19 @@ async function restoreAndRestart(isFailing) {
   };
 }
 
+test('a completed restore leaves other data than a failed one', async () => {
+  const completedResult = await restoreAndRestart(() => false);
+  const failedResult = await restoreAndRestart(() => true);
+
+  expect(completedResult.userData).not.toEqual(failedResult.userData);
+});
+
 test.each(FAULT_MODES)('the data is wholly old or wholly new when $name', async ({ isFailing }) => {
   const countOperation = jest.fn(() => false);
   const expectedResults = {
     fulfilled: await restoreAndRestart(countOperation),
     rejected: await restoreAndRestart(() => true),
   };
-  expect(expectedResults.fulfilled.userData).not.toEqual(expectedResults.rejected.userData);
 
   for (let faultIndex = 0; faultIndex < countOperation.mock.calls.length; faultIndex++) {
     const result = await restoreAndRestart(operation => isFailing(operation, faultIndex));

@@ -84,6 +84,12 @@ describe('CSV', () => {
     ]);
   });
 
+  test('keeps a name that resembles a hex value beside a hex column', () => {
+    const text = 'brand,series,code,name,hex\nAcme,custom,A1,#123,#E04F5F';
+
+    expect(parseCollectionText(text, catalog).newCustomMarkers).toMatchObject([{ name: '#123' }]);
+  });
+
   test('counts titles, empty lines and line breaks in cells in lineNumber', () => {
     const text = 'Title\nbrand,code,note\n\nCopic,B24,"one\ntwo"\nCopic,ZZ9,';
 
@@ -167,6 +173,11 @@ describe('refused texts', () => {
     ['a header without a code column', 'brand,name\nCopic,Sky', { cause: 'missingCodeColumn' }],
     ['a table without a header', 'Arrtx,OROS,8,2', { cause: 'missingCodeColumn' }],
     ['a table with unknown headers', 'brand,pen,stock\nArrtx,8,2', { cause: 'missingCodeColumn' }],
+    [
+      'row numbers as the only code column',
+      'No.,Brand,Pen\n1,Arrtx,25\n2,Arrtx,26',
+      { cause: 'missingCodeColumn' },
+    ],
     ['an unclosed quote', 'code,note\nB24,"a\nE00,b', { cause: 'invalidQuotes', lineNumber: 2 }],
     ['too many characters', 'a'.repeat(MAX_COLLECTION_BYTE_COUNT + 1), { cause: 'tooLarge' }],
     [

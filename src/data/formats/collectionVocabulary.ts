@@ -149,16 +149,6 @@ export function parseInkLevel(text: string): InkLevel | undefined {
   return INK_LEVELS_BY_TERM.get(normalizeTerm(text))?.meaning;
 }
 
-/** False for blank text and for decoration such as `-----` or a Markdown code fence. */
-export function hasContent(text: string): boolean {
-  return /[^\s`~=_*#|,;:"-]/.test(text);
-}
-
-/** Returns `cell` trimmed, or an empty string when it holds only a placeholder dash. */
-export function removePlaceholder(cell: string): string {
-  return cell.trim().replace(/^[-–—]+$/, '');
-}
-
 /** Reads a quantity, a yes or a no. Returns undefined for any other text. */
 export function parseIsOwned(text: string): boolean | undefined {
   const quantity = normalizeText(text);

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { parseHex } from '../../domain/color/srgb';
-import { type Column, hasContent, removePlaceholder } from './collectionVocabulary';
+import { hasContent, removePlaceholder } from './blankText';
+import { type Column } from './collectionVocabulary';
 import type { CsvHeader } from './csvHeader';
 import { removeFormulaGuard } from './formulaGuard';
 import {
@@ -23,7 +24,7 @@ function createRecord(cells: string[], header: CsvHeader, lineNumber: number): C
   }
 
   // A column with the header "colour" holds either names or hex values.
-  const nameHex = parseHex(getCell('name'));
+  const nameHex = header.cellIndexes.has('hex') ? undefined : parseHex(getCell('name'));
   return {
     lineNumber,
     cells,
@@ -31,7 +32,7 @@ function createRecord(cells: string[], header: CsvHeader, lineNumber: number): C
     series: getCell('series'),
     code: getCell('code'),
     name: nameHex ? '' : getCell('name'),
-    hex: getCell('hex') || (nameHex ?? ''),
+    hex: nameHex ?? getCell('hex'),
     inkLevel: removePlaceholder(getCell('inkLevel')),
     refillNote: getCell('refillNote'),
     quantity: getCell('quantity'),

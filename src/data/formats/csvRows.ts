@@ -1,14 +1,10 @@
 import type { ImportRow, Rejection } from '../../domain/collection/importRow';
 import { isSeriesName } from '../../domain/collection/seriesLabel';
+import { normalizeText } from '../../domain/common/text';
 import type { Catalog } from '../../domain/entities/catalog';
 import { MAX_REFILL_NOTE_LENGTH } from '../../domain/entities/limits';
-import {
-  hasContent,
-  parseColumnName,
-  parseInkLevel,
-  parseIsOwned,
-  removePlaceholder,
-} from './collectionVocabulary';
+import { hasContent, removePlaceholder } from './blankText';
+import { parseColumnName, parseInkLevel, parseIsOwned } from './collectionVocabulary';
 import type { CsvHeader } from './csvHeader';
 import { type CsvRecord, readCsvRecords } from './csvRecords';
 import type { RowsResult } from './importFailure';
@@ -55,6 +51,15 @@ function isRepeatedHeader({ brand, code }: CsvRecord): boolean {
   );
 }
 
+/** True when the code column has a header such as "No." and only counts the rows. */
+function isRowNumberColumn(headerCell: string, records: readonly CsvRecord[]): boolean {
+  return (
+    /^(?:no|nr|num)/.test(normalizeText(headerCell)) &&
+    records.length > 1 &&
+    records.every(({ code }, index) => code === String(index + 1))
+  );
+}
+
 /** In a checklist with a column per series ("Sketch", "Ciao"), each mark becomes a record of its series. */
 function splitSeriesColumns(
   catalog: Catalog,
@@ -85,12 +90,16 @@ export function readCsvRows(
   lines: readonly string[],
   header: CsvHeader,
 ): RowsResult {
-  if (!header.cellIndexes.has('code')) {
+  const codeCellIndex = header.cellIndexes.get('code');
+  if (codeCellIndex === undefined) {
     return { cause: 'missingCodeColumn' };
   }
   const records = readCsvRecords(lines, header);
   if ('cause' in records) {
     return records;
+  }
+  if (isRowNumberColumn(header.cells[codeCellIndex], records)) {
+    return { cause: 'missingCodeColumn' };
   }
   const dataRecords = splitSeriesColumns(
     catalog,

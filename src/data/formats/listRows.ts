@@ -3,7 +3,7 @@ import { isSeriesLabelText, parseSeriesLabel } from '../../domain/collection/ser
 import { collapseWhitespace } from '../../domain/common/text';
 import type { Catalog } from '../../domain/entities/catalog';
 import { CUSTOM_SERIES_ID } from '../../domain/entities/marker';
-import { hasContent } from './collectionVocabulary';
+import { hasContent } from './blankText';
 import { parseCustomMarkerLine } from './customMarkerLine';
 import { MAX_COLLECTION_ROW_COUNT, type RowsResult } from './importFailure';
 import { isCodeLike, readListItems } from './listItems';

@@ -23,7 +23,7 @@ function getYellowSectorFamily({ l, c, h }: Lch): ColorFamily {
   return h < 78 ? 'orange' : 'yellow';
 }
 
-export function getColorFamily(lch: Lch, isGrey: boolean, kind: MarkerKind): ColorFamily {
+function getColorFamily(lch: Lch, isGrey: boolean, kind: MarkerKind): ColorFamily {
   const { l, h } = lch;
   if (kind === 'blender') {
     return 'colorless';

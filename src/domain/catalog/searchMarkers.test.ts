@@ -1,5 +1,6 @@
 import { catalog } from '../../../test/support/markers';
 import { getInksByBrandId } from './brandInks';
+import { createEffectiveCatalog } from './effectiveCatalog';
 import { searchMarkers } from './searchMarkers';
 
 function searchInkIds(query, brandId) {
@@ -41,6 +42,21 @@ test.each([
   ['a British spelling', 'colourless', 'copic:0'],
 ])('finds a marker by a query with %s', (_, query, expectedInkId) => {
   expect(searchInkIds(query, 'copic')).toEqual([expectedInkId]);
+});
+
+test.each([
+  ['Ö1', 'ö1'],
+  ['#12', '12'],
+])('finds the custom code %j by the query %j', (code, query) => {
+  const customMarker = { id: 'custom:a', brandName: 'Acme', code, name: '', hex: '#336699' };
+  const customCatalog = createEffectiveCatalog(catalog, [customMarker], []);
+  const scope = {
+    catalog: customCatalog,
+    candidates: customCatalog.inks.slice(-1),
+    familiesByWord: new Map(),
+  };
+
+  expect(searchMarkers(scope, query)).toMatchObject([{ marker: { id: 'custom:a' } }]);
 });
 
 test('ignores a space in a hex value', () => {

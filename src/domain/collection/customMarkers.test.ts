@@ -1,10 +1,6 @@
 import { catalog } from '../../../test/support/markers';
-import {
-  findMarkersByBrandAndCode,
-  isMarkerReferenced,
-  parseCustomMarkerValues,
-  parseHexInput,
-} from './customMarkers';
+import { findMarkersByBrandAndCode, parseCustomMarkerValues, parseHexInput } from './customMarkers';
+import { isMarkerReferenced } from './markerReferences';
 
 const VALUES = { brandName: 'Acme', code: 'A1', name: 'Rose', hex: '#E04F5F' };
 

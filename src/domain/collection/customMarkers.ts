@@ -3,10 +3,7 @@ import { parseHex } from '../color/srgb';
 import { collapseWhitespace, normalizeCode, normalizeText } from '../common/text';
 import type { Catalog } from '../entities/catalog';
 import { CUSTOM_MARKER_LENGTH_LIMITS, type CustomMarkerValues } from '../entities/customMarker';
-import type { DiaryEntry } from '../entities/diaryEntry';
 import type { Marker } from '../entities/marker';
-import type { Palette } from '../entities/palette';
-import type { Recipe } from '../entities/recipe';
 
 /** Like parseHex, and six digits need no `#`. */
 export function parseHexInput(text: string): string | undefined {
@@ -50,22 +47,5 @@ export function findMarkersByBrandAndCode(catalog: Catalog, target: BrandAndCode
   const brandKey = normalizeText(collapseWhitespace(target.brandName));
   return findMarkersByCode(catalog, target.code).current.filter(
     marker => normalizeText(marker.brandName) === brandKey,
-  );
-}
-
-interface MarkerReferrers {
-  palettes: readonly Pick<Palette, 'colors'>[];
-  recipes: readonly Pick<Recipe, 'markerIds'>[];
-  diaryEntries: readonly Pick<DiaryEntry, 'markerIds'>[];
-}
-
-/** These records hold only the id, so deleting a marker that they refer to would lose its colour. */
-export function isMarkerReferenced(
-  { palettes, recipes, diaryEntries }: MarkerReferrers,
-  markerId: string,
-): boolean {
-  return (
-    palettes.some(({ colors }) => colors.some(color => color.markerId === markerId)) ||
-    [...recipes, ...diaryEntries].some(({ markerIds }) => markerIds.includes(markerId))
   );
 }

@@ -45,7 +45,7 @@ export function convertHexToLinearRgb(hex: string): Rgb {
 }
 
 /** Converts a linear channel to an 8-bit sRGB value, clamping to 0–255. */
-export function convertLinearToByte(channel: number): number {
+function convertLinearToByte(channel: number): number {
   return Math.round(255 * encodeGamma(Math.min(1, Math.max(0, channel))));
 }
 

@@ -9,10 +9,11 @@ export function normalizeText(text: string): string {
   return unaccented.toLowerCase().trim();
 }
 
-/** Returns `code` in NFKC and upper case, without spaces, invisible marks or hyphens. */
+/** Returns `code` in upper case, without accents, spaces, invisible marks, hyphens or number signs. */
 export function normalizeCode(code: string): string {
-  const composed = NON_ASCII.test(code) ? code.normalize('NFKC') : code;
-  return composed.toUpperCase().replace(/[\s\u200b-\u2015\u2212-]/g, '');
+  return normalizeText(code)
+    .toUpperCase()
+    .replace(/[\s#\u200b-\u2015\u2212-]/g, '');
 }
 
 /** Returns `text` on one line, with single spaces and none at either end. */

@@ -1,6 +1,6 @@
 export type MatchQuality = 'nearIdentical' | 'close' | 'rough' | 'noGoodMatch';
 
-export const NEAR_IDENTICAL_MAX_DELTA_E = 2;
+const NEAR_IDENTICAL_MAX_DELTA_E = 2;
 export const CLOSE_MAX_DELTA_E = 5;
 export const ROUGH_MAX_DELTA_E = 10;
 

@@ -23,7 +23,7 @@ export function getMinChromaticChroma(lightness: number): number {
 }
 
 /** True for a non-grey marker within MAX_HUE_DISTANCE degrees of `hue`. */
-export function hasSimilarHue(marker: Marker, hue: number): boolean {
+function hasSimilarHue(marker: Marker, hue: number): boolean {
   return !marker.isGrey && calculateHueDistance(marker.lch.h, hue) <= MAX_HUE_DISTANCE;
 }
 

@@ -12,7 +12,7 @@ export interface StepWarning {
 }
 
 /** Sources closer than this in L* have no visible order that a translation could reverse. */
-export const MIN_REVERSAL_LIGHTNESS_STEP = 3;
+const MIN_REVERSAL_LIGHTNESS_STEP = 3;
 
 function compareSteps(step: MarkerPair, otherStep: MarkerPair): StepWarning | undefined {
   if (step.marker.inkId === otherStep.marker.inkId) {

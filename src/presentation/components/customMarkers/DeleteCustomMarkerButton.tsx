@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isMarkerReferenced } from '../../../domain/collection/customMarkers';
+import { isMarkerReferenced } from '../../../domain/collection/markerReferences';
 import type { CustomMarker } from '../../../domain/entities/customMarker';
 import { useCollectionActions } from '../../hooks/useCollectionActions';
 import { useRecord } from '../../hooks/useRecords';
