@@ -1,8 +1,8 @@
-import { calculateHueDistance } from '../color/lch';
 import { groupBy } from '../common/groupBy';
 import { memoizeByReference } from '../common/memoize';
 import { hasColor, type Marker } from '../entities/marker';
 import { findNearestMarkers, getColorIndex } from '../matching/colorIndex';
+import { isSameHueFamily } from '../matching/hueFamily';
 
 /** The sign of the change in L*. */
 export type StepDirection = typeof LIGHTER | typeof DARKER;
@@ -49,14 +49,6 @@ const groupByLightness = memoizeByReference((markers: readonly Marker[]) =>
   groupBy(markers.filter(hasColor), marker => Math.round(marker.lab.l)),
 );
 
-/** Greys have no stable hue, so they blend with greys only. */
-function hasSimilarHue(first: Marker, second: Marker): boolean {
-  return (
-    first.isGrey === second.isGrey &&
-    (first.isGrey || calculateHueDistance(first.lch.h, second.lch.h) <= MAX_HUE_DISTANCE)
-  );
-}
-
 /** Follows Copic's own numbering. */
 export const findNumberedStep: StepFinder = (marker, direction, candidates) => {
   const copicCode = parseCopicCode(marker);
@@ -84,8 +76,8 @@ export const findEstimatedStep: StepFinder = (
   function isValidStep(candidate: Marker): boolean {
     const step = direction * (candidate.lab.l - marker.lab.l);
     return (
-      hasSimilarHue(marker, candidate) &&
-      hasSimilarHue(companion, candidate) &&
+      isSameHueFamily(marker, candidate, MAX_HUE_DISTANCE) &&
+      isSameHueFamily(companion, candidate, MAX_HUE_DISTANCE) &&
       step >= MIN_LIGHTNESS_STEP &&
       step <= MAX_LIGHTNESS_STEP
     );

@@ -1,3 +1,4 @@
+import { averageLabs } from '../color/lab';
 import type { Marker } from '../entities/marker';
 import {
   DARKER,
@@ -97,8 +98,15 @@ function getTrioRank({ missingMarker, isEstimate }: BlendTrio): number {
   return (missingMarker ? 2 : 0) + (isEstimate ? 1 : 0);
 }
 
+/** Returns how far the middle marker's a* and b* lie from halfway between the ends. 0 is an even blend. */
+function calculateUnevenness({ markers: [light, mid, dark] }: BlendTrio): number {
+  const halfway = averageLabs(light.lab, dark.lab);
+  return Math.hypot(mid.lab.a - halfway.a, mid.lab.b - halfway.b);
+}
+
 /**
- * Returns the distinct trios of `baseMarkers`: the maker's first, then estimates, then incomplete ones.
+ * Returns the distinct trios of `baseMarkers`: the maker's first, then estimates, then incomplete
+ * ones, each from the most even blend.
  * It yields after each marker, because hundreds of them take several frames.
  */
 export function* collectBlendTrios(
@@ -114,5 +122,9 @@ export function* collectBlendTrios(
     }
     yield;
   }
-  return [...triosByKey.values()].sort((first, second) => getTrioRank(first) - getTrioRank(second));
+  return [...triosByKey.values()].sort(
+    (first, second) =>
+      getTrioRank(first) - getTrioRank(second) ||
+      calculateUnevenness(first) - calculateUnevenness(second),
+  );
 }

@@ -42,3 +42,9 @@ test('has no layer for a fully transparent image', () => {
 
   expect(createPhotoPlan(createPhotoGrid(image), usableMarkers, 4)).toEqual([]);
 });
+
+test('leaves a white area as bare paper', () => {
+  expect(planPng(createStripedPng(['#FFFFFF', blue.hex]), 4)).toMatchObject([
+    { marker: blue, share: 0.5 },
+  ]);
+});

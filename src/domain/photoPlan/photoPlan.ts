@@ -1,3 +1,5 @@
+import { calculateDeltaE } from '../color/deltaE';
+import type { Lab } from '../color/lab';
 import type { Marker } from '../entities/marker';
 import { createColorIndex, findNearestMarkers } from '../matching/colorIndex';
 import type { PhotoGrid } from './photoGrid';
@@ -13,6 +15,14 @@ export interface PlanLayer {
   share: number;
   /** SVG path data in grid units: a horizontal line through each run of cells. */
   pathData: string;
+}
+
+const PAPER_LAB = { l: 100, a: 0, b: 0 };
+const MIN_BARE_PAPER_LIGHTNESS = 85;
+
+/** A pale area is left uncoloured when the paper matches it better than its nearest marker does. */
+function isNearerToPaper(color: Lab, markerDeltaE: number): boolean {
+  return color.l >= MIN_BARE_PAPER_LIGHTNESS && calculateDeltaE(color, PAPER_LAB) < markerDeltaE;
 }
 
 /** Appends each run of cells to the path of its layer. `layersByColorIndex` parallels `grid.colors`. */
@@ -48,11 +58,14 @@ export function createPhotoPlan(
   const layers = markers.map(marker => ({ marker, share: 0, pathData: '' }));
   const cellCount = grid.colors.reduce((total, { weight }) => total + weight, 0);
 
-  const layersByColorIndex = grid.colors.map(
-    color => layers[markers.indexOf(findNearestMarkers(colorIndex, color, 1)[0].marker)],
-  );
+  const layersByColorIndex = grid.colors.map(color => {
+    const [{ marker, deltaE }] = findNearestMarkers(colorIndex, color, 1);
+    return isNearerToPaper(color, deltaE) ? undefined : layers[markers.indexOf(marker)];
+  });
   layersByColorIndex.forEach((layer, index) => {
-    layer.share += grid.colors[index].weight / cellCount;
+    if (layer) {
+      layer.share += grid.colors[index].weight / cellCount;
+    }
   });
   traceRuns(grid, layersByColorIndex);
   return layers

@@ -64,23 +64,25 @@ export function PhotoPlan({ photoUri, grid, onOpenEasel }: PhotoPlanProps): Reac
   );
 
   return (
-    <PhotoLayout photo={picture} imageSize={grid} maxHeightShare={0.42}>
-      <ScrollContent gap="m">
-        <SegmentedControl
-          label={t('photoPlan.title')}
-          values={VIEWS}
-          selectedValue={view}
-          getLabel={value => t(`photoPlan.views.${value}`)}
-          onSelect={setView}
-        />
-        <PlanLayerList
-          layers={layers}
-          highlightedLayer={highlightedLayer}
-          onHighlight={highlightMarker}
-          markerCount={markerCount}
-          onChangeMarkerCount={setMarkerCount}
-        />
-      </ScrollContent>
+    <>
+      <PhotoLayout photo={picture} imageSize={grid} maxHeightShare={0.48}>
+        <ScrollContent gap="m">
+          <SegmentedControl
+            label={t('photoPlan.title')}
+            values={VIEWS}
+            selectedValue={view}
+            getLabel={value => t(`photoPlan.views.${value}`)}
+            onSelect={setView}
+          />
+          <PlanLayerList
+            layers={layers}
+            highlightedLayer={highlightedLayer}
+            onHighlight={highlightMarker}
+            markerCount={markerCount}
+            onChangeMarkerCount={setMarkerCount}
+          />
+        </ScrollContent>
+      </PhotoLayout>
       {markerIds.length > 0 && (
         <Footer>
           <Button
@@ -97,6 +99,6 @@ export function PhotoPlan({ photoUri, grid, onOpenEasel }: PhotoPlanProps): Reac
           />
         </Footer>
       )}
-    </PhotoLayout>
+    </>
   );
 }
