@@ -24,7 +24,10 @@ function buildPlatform(platform) {
   runCommand(
     `npx expo export:embed --platform ${platform} --dev false --entry-file index.js --bundle-output ${bundlePath}`,
   );
-  runCommand(`${hermesCompiler} -O -w -emit-binary -out ${bytecodePath} ${bundlePath}`);
+  // As in both release builds, the debug information goes to a source map that is not shipped.
+  runCommand(
+    `${hermesCompiler} -O -w -output-source-map -emit-binary -out ${bytecodePath} ${bundlePath}`,
+  );
 
   const megabytes = statSync(bytecodePath).size / 1e6;
   console.log(`${bytecodePath}: ${megabytes.toFixed(2)} MB`);
