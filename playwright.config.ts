@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', use: DEVICES['phone-dark'] },
+    { name: 'timings', testDir: 'e2e/timings', use: DEVICES['phone-dark'] },
     ...Object.entries(DEVICES).map(([name, use]) => ({ name, testDir: 'e2e/screens', use })),
   ],
   webServer: {

@@ -1,11 +1,13 @@
 // Browser preview. Query parameters:
-//   sample         fills an empty preview with sample data
+//   sample         fills an empty preview with sample data; sample=large owns the whole catalog
 //   route, params  open a screen directly; params is JSON
 //   camera=denied  refuses the camera permission
+//   offline, aiFailure, aiModel  set the state of the AI stand-in
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { App } from '../src/App';
 import { DEFAULT_SETTINGS } from '../src/domain/entities/settings';
+import { createLargeUserData } from '../test/support/largeUserData';
 import { createNavigationState } from '../test/support/navigationState';
 import { seedUserData } from '../test/support/storage';
 import { seedSampleData } from './sampleData/seedSampleData';
@@ -27,7 +29,9 @@ async function startPreview(): Promise<void> {
     await seedUserData(services, { settings: [{ ...DEFAULT_SETTINGS, onboardingDone: true }] });
   }
   if (isStorageEmpty && query.has('sample')) {
-    await seedSampleData(services);
+    await (query.get('sample') === 'large'
+      ? seedUserData(services, createLargeUserData())
+      : seedSampleData(services));
   }
 
   const navigationState = routeName

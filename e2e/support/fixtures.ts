@@ -3,7 +3,7 @@ import { createI18n } from '../../src/infrastructure/i18n/createI18n';
 import { findOverflowingText } from './overflow';
 
 /** Drives the browser preview. `t` translates into the language of the current device. */
-function createApp(page, t, deviceName) {
+export function createApp(page, t, deviceName) {
   /** Matches a string `name` at the start of the accessible name, and prefers the topmost layer. */
   function getControl(role, name) {
     const pattern =

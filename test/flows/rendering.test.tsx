@@ -4,7 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as markerText from '../../src/presentation/components/markers/markerText';
 import { tapPhoto } from '../support/gestures';
 import { createStripedPng } from '../support/images';
-import { catalog, createOwnedMarker } from '../support/markers';
+import { createLargeUserData } from '../support/largeUserData';
+import { catalog } from '../support/markers';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -12,33 +13,6 @@ import { advanceTime, renderApp } from '../support/renderApp';
 const THREE_SCREENS_OF_ROWS = 27;
 
 const markerIds = catalog.markers.map(({ id }) => id);
-const timestamp = '2027-01-01T00:00:00.000Z';
-
-const LARGE_USER_DATA = {
-  ownedMarkers: markerIds.map(markerId => createOwnedMarker(markerId, { inkLevel: 'low' })),
-  palettes: markerIds.slice(0, 500).map((markerId, index) => ({
-    id: `palette${index}`,
-    name: `Palette ${index}`,
-    source: 'import',
-    seed: 0,
-    colors: [{ markerId }],
-    createdAt: timestamp,
-  })),
-  recipes: markerIds.slice(0, 500).map((markerId, index) => ({
-    id: `recipe${index}`,
-    title: `Recipe ${index}`,
-    steps: '',
-    markerIds: [markerId],
-    updatedAt: timestamp,
-  })),
-  diaryEntries: markerIds.slice(0, 1000).map((markerId, index) => ({
-    id: `entry${index}`,
-    title: `Entry ${index}`,
-    date: '2026-12-01',
-    markerIds: [markerId],
-    photoNames: [],
-  })),
-};
 
 /** FlashList gives the container of each mounted row an `index` prop. */
 function countMountedRows() {
@@ -58,7 +32,7 @@ test.each([
   { initialRoute: 'ShoppingList' },
   { initialRoute: 'Ideas', viewName: 'Diary' },
 ])('$initialRoute mounts at most three screens of rows', async ({ viewName, ...launchOptions }) => {
-  const { user } = await renderApp({ userData: LARGE_USER_DATA, ...launchOptions });
+  const { user } = await renderApp({ userData: createLargeUserData(), ...launchOptions });
   if (viewName) {
     await user.press(screen.getByRole('radio', { name: viewName }));
   }

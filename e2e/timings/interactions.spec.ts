@@ -1,0 +1,90 @@
+// A benchmark, not a check: prints the script time of each interaction in the production preview.
+import { test } from '../support/fixtures';
+
+const SETTLE_MS = 500;
+const TUTORIAL = 'Hair: YR21, YR24, E37\nEyes: BG10 BG13 BG18\nCoat: V12, V15, V17';
+
+/** A step without a name only navigates. */
+function listSteps(app, page) {
+  const press = (name, role?) => () => app.pressControl(name, role);
+  const fill = (role, text) => () => page.getByRole(role).last().fill(text);
+  const pressFirst = name => () => page.getByRole('button', { name }).first().click();
+  return [
+    ['Search keystroke', fill('searchbox', 'r')],
+    ['Second keystroke', fill('searchbox', 'r2')],
+    ['Open a marker', pressFirst(/^R2/)],
+    ['Change its ink level', press('Dried out', 'radio')],
+    ['', press('Back')],
+    ['Open the brand list', press('Add or remove markers')],
+    ['Open a brand', press('Ohuhu')],
+    ['Open single markers', press('Single markers', 'radio')],
+    ['Toggle a marker', press('Y02', 'checkbox')],
+    ['', press('Back')],
+    ['', press('Back')],
+    ['', press('Match', 'tab')],
+    ['Open a photo', press('Try an example picture')],
+    ['', () => app.tapPhoto(0.3, 0.3)],
+    ['Sample a point', () => app.tapPhoto(0.7, 0.7)],
+    ['Open Palettes', press('Palettes', 'tab')],
+    ['Open the scenes', press(/^Scene$/)],
+    ['Open a scene', press(/Alpine lake/)],
+    ['Regenerate', press('Regenerate')],
+    ['Save a palette', press('Save')],
+    ['', () => app.openRoute('Tools')],
+    ['Open the colour map', press('Colour map')],
+    ['', press('Back')],
+    ['Open blends', press('Blends')],
+    ['', press('Back')],
+    ['Open the shopping list', press('Shopping list')],
+    ['', press('Back')],
+    ['', press('Buy check')],
+    ['Check a code', fill('searchbox', 'R156')],
+    ['', press('Back')],
+    ['Open the swatch chart', press('Swatch chart')],
+    ['', press('Back')],
+    ['Open Ideas', press('Ideas', 'tab')],
+    ['Open the diary', press('Diary', 'radio')],
+    ['', () => app.openRoute('Translator')],
+    ['Translate a tutorial', fill('textbox', TUTORIAL)],
+  ];
+}
+
+/** Sums the profiler's samples that have the app's bundle on their stack, which leaves Playwright's own out. */
+function sumBundleMilliseconds({ nodes, samples, timeDeltas }) {
+  const bundleNodeIds = new Set();
+  for (const { id, callFrame, children = [] } of nodes) {
+    if (bundleNodeIds.has(id) || callFrame.url.includes('index.bundle')) {
+      [id, ...children].forEach(nodeId => bundleNodeIds.add(nodeId));
+    }
+  }
+  return samples.reduce(
+    (total, nodeId, index) => total + (bundleNodeIds.has(nodeId) ? timeDeltas[index] / 1000 : 0),
+    0,
+  );
+}
+
+for (const sample of ['small', 'large']) {
+  test(`${sample} sample data`, async ({ app, page, context }) => {
+    // The first run builds the production bundle.
+    test.slow();
+    await page.route(/index\.bundle/, route =>
+      route.continue({ url: route.request().url().replace('dev=true', 'dev=false') }),
+    );
+    const profiler = await context.newCDPSession(page);
+    await profiler.send('Profiler.enable');
+    await app.openRoute('Colors', { query: { sample } });
+    await page.waitForTimeout(4 * SETTLE_MS);
+
+    for (const [name, runStep] of listSteps(app, page)) {
+      await profiler.send('Profiler.start');
+      await runStep();
+      await page.waitForTimeout(SETTLE_MS);
+      const { profile } = await profiler.send('Profiler.stop');
+      if (name) {
+        console.log(
+          `${sample}  ${name.padEnd(24)} ${sumBundleMilliseconds(profile).toFixed(0).padStart(5)} ms`,
+        );
+      }
+    }
+  });
+}
