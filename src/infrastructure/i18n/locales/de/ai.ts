@@ -8,7 +8,7 @@ export const ai: typeof english = {
     onHint: 'Du findest sie im Paletten-Editor',
   },
   disclosure: {
-    title: 'Was dein Handy verlässt',
+    title: 'Was dein Gerät verlässt',
     message: 'Nur wenn du einen Vorschlag anforderst, und nur an den Anbieter deiner Wahl.',
     ageLimit: 'Für diese KI-Dienste musst du mindestens 18 Jahre alt sein.',
     onDevice:
@@ -58,7 +58,7 @@ export const ai: typeof english = {
       failed: 'Der Schlüssel konnte nicht entfernt werden. Versuche es erneut.',
     },
     errors: {
-      empty: 'Füge deinen Schlüssel ein oder tippe ihn',
+      empty: 'Füge deinen Schlüssel ein oder tippe ihn ab',
       tooLong: 'Ein Schlüssel hat höchstens {{limit}} Zeichen',
       invalidCharacters:
         'Gib nur den Schlüssel ein, ohne Leerzeichen, Anführungszeichen oder anderen Text',
@@ -69,8 +69,8 @@ export const ai: typeof english = {
   model: {
     title: 'Modell auf dem Gerät',
     statuses: {
-      checking: 'Wird geprüft …',
-      downloadable: 'Android lädt es einmal. Es ist groß, nutze also WLAN.',
+      checking: 'Wird geprüft …',
+      downloadable: 'Android lädt es einmalig herunter. Es ist groß, nutze also WLAN.',
       downloading: 'Wird geladen. Du kannst diese Seite verlassen.',
       available: 'Bereit. Es funktioniert ohne Verbindung.',
     },
@@ -85,15 +85,15 @@ export const ai: typeof english = {
   },
   suggestion: {
     button: 'Mit KI vorschlagen',
-    pendingHosted: '{{provider}} stellt eine Palette zusammen …',
-    pendingOnDevice: 'Farben werden auf diesem Gerät gewählt …',
+    pendingHosted: '{{provider}} stellt eine Palette zusammen …',
+    pendingOnDevice: 'Farben werden auf diesem Gerät gewählt …',
     applied: 'KI-Vorschlag an deine Marker angepasst',
     unchanged: 'Deine Palette bleibt unverändert.',
     enterKey: 'Jetzt eingeben',
     openSettings: 'Einstellungen',
   },
   failures: {
-    offline: 'KI nicht verfügbar; die Offline-Funktionen gehen weiterhin',
+    offline: 'KI nicht verfügbar; die Offline-Funktionen bleiben nutzbar',
     connectionFailed: 'Der Anbieter ist nicht erreichbar. Prüfe deine Verbindung.',
     timeout: 'Die KI hat zu lange für die Antwort gebraucht.',
     missingKey: 'Für Vorschläge brauchst du deinen API-Schlüssel.',
@@ -112,6 +112,6 @@ export const ai: typeof english = {
     modelUnavailable: 'Das Modell ist auf diesem Gerät nicht bereit.',
     modelBusy: 'Das Modell ist ausgelastet. Versuche es später und lass die App geöffnet.',
     noDiskSpace: 'Das Modell braucht mehr freien Speicher.',
-    unexpected: 'Die KI hat mit einem unbekannten Fehler abgebrochen.',
+    unexpected: 'Bei der KI ist ein unbekannter Fehler aufgetreten.',
   },
 };

@@ -8,7 +8,7 @@ export const ai: typeof english = {
     onHint: 'Pídelas en el editor de paletas',
   },
   disclosure: {
-    title: 'Qué sale de tu teléfono',
+    title: 'Qué sale de tu dispositivo',
     message: 'Solo cuando pides una sugerencia y solo al proveedor que elijas.',
     ageLimit: 'Debes tener 18 años o más para usar estos servicios de IA.',
     onDevice:
@@ -44,7 +44,7 @@ export const ai: typeof english = {
     title: 'Tu clave de {{provider}}',
     statuses: {
       saved: 'Guardada',
-      missing: 'Sin añadir',
+      missing: 'Sin configurar',
     },
     hint: 'Crea una en {{keyPageAddress}}',
     replaceHint: 'Hay una clave guardada. Introduce otra para sustituirla.',
@@ -91,7 +91,7 @@ export const ai: typeof english = {
     openSettings: 'Abrir Ajustes',
   },
   failures: {
-    offline: 'IA no disponible; las funciones sin conexión siguen funcionando',
+    offline: 'IA no disponible; puedes seguir usando las funciones sin conexión',
     connectionFailed: 'No se pudo contactar con el proveedor. Revisa tu conexión.',
     timeout: 'La IA tardó demasiado en responder.',
     missingKey: 'Añade tu clave de API para recibir sugerencias.',

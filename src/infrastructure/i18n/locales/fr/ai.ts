@@ -8,14 +8,14 @@ export const ai: typeof english = {
     onHint: 'Demandez-les dans l’éditeur de palette',
   },
   disclosure: {
-    title: 'Ce qui quitte votre téléphone',
+    title: 'Ce qui quitte votre appareil',
     message:
       'Uniquement quand vous demandez une suggestion, et vers le fournisseur de votre choix.',
     ageLimit: 'Vous devez avoir 18 ans ou plus pour utiliser ces services d’IA.',
     onDevice:
       'L’IA sur l’appareil, si elle est disponible, n’envoie aucune de ces données. Le système d’IA d’Android télécharge un modèle et, une fois l’IA activée, envoie ses propres diagnostics d’utilisation à Google.',
     details:
-      'Le mode, la scène et le marqueur de base sont des exemples ; ils viennent de la palette en cours. Le fournisseur voit aussi votre clé et votre adresse IP.',
+      'Le mode, la scène et le marqueur de base sont des exemples ; ils viennent de la palette en cours. Le fournisseur voit aussi votre clé et votre adresse IP.',
     neverSent: 'Photos, notes et noms ne sont jamais envoyés',
     consent: 'Activer l’IA',
   },
@@ -53,7 +53,7 @@ export const ai: typeof english = {
     save: 'Enregistrer la clé',
     remove: 'Retirer la clé',
     removal: {
-      title: 'Retirer cette clé ?',
+      title: 'Retirer cette clé ?',
       message: 'Elle sera supprimée de cet appareil. Elle restera valide chez {{provider}}.',
       confirm: 'Retirer',
       failed: 'Impossible de retirer la clé. Réessayez.',
@@ -70,7 +70,7 @@ export const ai: typeof english = {
     title: 'Modèle sur l’appareil',
     statuses: {
       checking: 'Vérification…',
-      downloadable: 'Android le télécharge une fois. Il est volumineux : utilisez le Wi-Fi.',
+      downloadable: 'Android le télécharge une fois. Il est volumineux : utilisez le Wi-Fi.',
       downloading: 'Téléchargement en cours. Vous pouvez quitter cet écran.',
       available: 'Prêt. Il fonctionne sans connexion.',
     },
@@ -92,7 +92,7 @@ export const ai: typeof english = {
     openSettings: 'Ouvrir les réglages',
   },
   failures: {
-    offline: 'IA indisponible ; les fonctions hors ligne restent disponibles',
+    offline: 'IA indisponible ; les fonctions hors ligne restent utilisables',
     connectionFailed: 'Le fournisseur est injoignable. Vérifiez votre connexion.',
     timeout: 'L’IA a mis trop de temps à répondre.',
     missingKey: 'Ajoutez votre clé d’API pour obtenir des suggestions.',
@@ -109,7 +109,7 @@ export const ai: typeof english = {
     emptyReply: 'La réponse de l’IA était vide.',
     malformedReply: 'La réponse de l’IA n’était pas une palette.',
     modelUnavailable: 'Le modèle n’est pas prêt sur cet appareil.',
-    modelBusy: 'Le modèle est occupé. Réessayez plus tard en gardant l’app ouverte.',
+    modelBusy: 'Le modèle est occupé. Réessayez plus tard en gardant l’application ouverte.',
     noDiskSpace: 'Le modèle a besoin de plus d’espace libre.',
     unexpected: 'L’IA s’est arrêtée sur une erreur inconnue.',
   },

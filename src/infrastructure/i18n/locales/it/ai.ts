@@ -8,13 +8,13 @@ export const ai: typeof english = {
     onHint: 'Chiedili nell’editor delle palette',
   },
   disclosure: {
-    title: 'Cosa esce dal tuo telefono',
+    title: 'Cosa esce dal tuo dispositivo',
     message: 'Solo quando chiedi un suggerimento e solo al fornitore che scegli.',
     ageLimit: 'Devi avere almeno 18 anni per usare questi servizi di IA.',
     onDevice:
       'L’IA sul dispositivo, se supportata, non invia questi dati. Il sistema di IA di Android scarica un modello e, con l’IA attiva, invia a Google la propria diagnostica d’uso.',
     details:
-      'Modalità, scena e pennarello base sono esempi; dipendono dalla palette che stai modificando. Il fornitore vede anche la tua chiave e il tuo indirizzo IP.',
+      'Modalità, scena e pennarello di base sono esempi; dipendono dalla palette che stai modificando. Il fornitore vede anche la tua chiave e il tuo indirizzo IP.',
     neverSent: 'Foto, note e nomi non vengono mai inviati',
     consent: 'Attiva l’IA',
   },

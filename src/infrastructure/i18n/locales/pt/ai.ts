@@ -4,11 +4,11 @@ export const ai: typeof english = {
   title: 'IA opcional',
   switch: {
     label: 'Sugestões de IA',
-    offHint: 'Com isto desativado, o Nibwise nunca se conecta',
+    offHint: 'Sem essa opção, o Nibwise nunca acessa a internet',
     onHint: 'Peça uma no editor de paletas',
   },
   disclosure: {
-    title: 'O que sai do seu celular',
+    title: 'O que sai do seu aparelho',
     message: 'Só quando você pede uma sugestão, e só para o provedor que escolher.',
     ageLimit: 'É preciso ter 18 anos ou mais para usar estes serviços de IA.',
     onDevice:
