@@ -67,8 +67,15 @@ export function createRecordStore<Type extends RecordType>(
           deletedIds: revertedIds.filter(id => !previousRecords.has(id)),
         });
       },
-      releasePhotos: () =>
-        deleteUnusedPhotos(listRecordPhotoNames(type, selectRecords(previousRecords, changedIds))),
+      releasePhotos() {
+        // A kept photo may be unused by now, but the Undo of that later change still needs it.
+        const keptNames = listRecordPhotoNames(type, saved);
+        const previousNames = listRecordPhotoNames(
+          type,
+          selectRecords(previousRecords, changedIds),
+        );
+        deleteUnusedPhotos(previousNames.filter(photoName => !keptNames.includes(photoName)));
+      },
     };
   }
 
