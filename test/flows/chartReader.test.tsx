@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { dragHandle } from '../support/chartGestures';
 import { createPrintedChart, encodePhoto, photographSmallChart } from '../support/chartPhotos';
+import { dragHandle } from '../support/gestures';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { readUserData } from '../support/storage';

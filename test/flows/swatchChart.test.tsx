@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices';
-import { layOutImage } from '../support/chartGestures';
+import { layOutImage } from '../support/gestures';
 import { catalog, HONOLULU_120 } from '../support/markers';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { advanceTime } from './renderApp';
 
 /** Calls the current listeners of a mocked React Native module, such as AppState or Linking. */
@@ -10,4 +11,21 @@ export async function emitNativeEvent({ addEventListener }, eventName, payload) 
   );
   act(() => activeCalls.forEach(([, listener]) => listener(payload)));
   await advanceTime(0);
+}
+
+async function emitDeviceEvent(eventName, payload) {
+  act(() => DeviceEventEmitter.emit(eventName, payload));
+  await advanceTime(0);
+}
+
+export function pressAndroidBack() {
+  return emitDeviceEvent('hardwareBackPress');
+}
+
+export function showKeyboard() {
+  return emitDeviceEvent('keyboardDidShow', { endCoordinates: { screenY: 200, height: 190 } });
+}
+
+export function hideKeyboard() {
+  return emitDeviceEvent('keyboardDidHide');
 }

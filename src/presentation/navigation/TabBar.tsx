@@ -6,6 +6,7 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Box } from '../components/common/Box';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
@@ -23,6 +24,9 @@ const TAB_ITEMS = {
   Ideas: { icon: Lightbulb, labelKey: 'app.tabs.ideas' },
 } as const;
 
+/** VoiceOver announces tabs only inside a 'tabbar', a role that Android rejects. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 const RAIL_ITEM_LAYOUT = { width: 88, minHeight: 68 };
 const BAR_ITEM_LAYOUT = { flexGrow: 1, flexShrink: 1, minWidth: 56, minHeight: 56 };
 
@@ -39,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <Box
-      role="tablist"
+      accessibilityRole={TAB_BAR_ROLE}
       flexDirection={isRail ? 'column' : 'row'}
       borderTopWidth={isRail ? 0 : 1}
       borderRightWidth={isRail ? 1 : 0}
@@ -56,7 +60,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name);
+            }}
             alignItems="center"
             justifyContent="center"
             gap="xs"

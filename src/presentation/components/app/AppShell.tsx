@@ -2,6 +2,7 @@ import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { usePrebuiltIndexes } from '../../hooks/usePrebuiltIndexes';
 import { useSettings } from '../../hooks/useSettings';
@@ -27,7 +28,9 @@ export function AppShell({ initialNavigationState, linking }: AppShellProps): Re
   const { onboardingDone } = useSettings();
   const { colors } = useAppTheme();
   const isDark = useThemeName() === 'dark';
-  const isModalOpen = useStore(useOverlayStores().modalStore, ({ openCount }) => openCount > 0);
+  const { modalStore, dialogStore } = useOverlayStores();
+  const isModalOpen = useStore(modalStore, ({ openCount }) => openCount > 0);
+  const isDialogOpen = useStore(dialogStore, ({ confirmation }) => confirmation !== undefined);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -56,14 +59,17 @@ export function AppShell({ initialNavigationState, linking }: AppShellProps): Re
           behavior="padding"
           style={[styles.container, { backgroundColor: colors.background }]}
         >
-          <Box flex={1}>
-            <Box flex={1} collapsable={false} aria-hidden={isModalOpen}>
-              <RootStack />
+          {/* This provider's bottom inset is 0 while the keyboard or the banner lies below it. */}
+          <SafeAreaProvider>
+            <Box flex={1} collapsable={false} aria-hidden={isDialogOpen}>
+              <Box flex={1} collapsable={false} aria-hidden={isModalOpen}>
+                <RootStack />
+              </Box>
+              <PortalHost name="root" />
+              <Snackbar />
             </Box>
-            <PortalHost name="root" />
-            <Snackbar />
             <ConfirmationDialog />
-          </Box>
+          </SafeAreaProvider>
           <WriteFailureBanner />
         </KeyboardAvoidingView>
       </PortalProvider>

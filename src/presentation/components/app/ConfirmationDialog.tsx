@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOverlayStores } from '../../store/contexts';
 import { Box } from '../common/Box';
 import { Button } from '../common/Button';
@@ -16,6 +17,7 @@ export function ConfirmationDialog(): ReactElement | null {
   const { t } = useTranslation();
   const { dialogStore } = useOverlayStores();
   const { confirmation } = useStore(dialogStore);
+  useAnnouncement(confirmation?.title);
   if (!confirmation) {
     return null;
   }

@@ -13,7 +13,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
-  /** The button's share of a row. */
+  /** The button's share of a row. In a column, Yoga would stretch it to the height of the screen. */
   flex?: number;
   isCompact?: boolean;
   isDisabled?: boolean;

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useIsTypingInLandscape } from '../../hooks/useIsTypingInLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useOverlayStores } from '../../store/contexts';
 import { ButtonRow } from './ButtonRow';
@@ -13,6 +14,7 @@ interface FooterProps {
 export function Footer({ children }: FooterProps): ReactElement {
   const { footerStore } = useOverlayStores();
   const isFocused = useIsFocused();
+  const isTypingInLandscape = useIsTypingInLandscape();
   const [size, handleLayout] = useLayoutSize();
 
   useEffect(() => {
@@ -27,7 +29,12 @@ export function Footer({ children }: FooterProps): ReactElement {
   }, [footerStore, size, isFocused]);
 
   return (
-    <ButtonRow onLayout={handleLayout} paddingHorizontal="l" paddingVertical="m">
+    <ButtonRow
+      visible={!isTypingInLandscape}
+      onLayout={handleLayout}
+      paddingHorizontal="l"
+      paddingVertical="m"
+    >
       {children}
     </ButtonRow>
   );

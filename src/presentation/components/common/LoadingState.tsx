@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../theme/theme';
 import { Box } from './Box';
 import { Text } from './Text';
@@ -10,11 +11,11 @@ interface LoadingStateProps {
 
 export function LoadingState({ message }: LoadingStateProps): ReactElement {
   const { colors } = useAppTheme();
+  useAnnouncement(message);
   return (
     <Box
       accessible
       aria-busy
-      aria-live="polite"
       flexGrow={1}
       alignItems="center"
       justifyContent="center"

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlayStores } from '../../store/contexts';
 import { useAppTheme } from '../../theme/theme';
 import { Box, type BoxProps } from './Box';
@@ -9,6 +10,8 @@ import { Box, type BoxProps } from './Box';
 interface ModalLayerProps extends BoxProps {
   /** Called for a tap on the backdrop, Android back and the screen reader's escape gesture. Omit it to block the app. */
   onClose?: () => void;
+  /** False for content that draws behind the home indicator. */
+  hasBottomInset?: boolean;
 }
 
 const FADE_DURATION_MS = 150;
@@ -17,9 +20,14 @@ const FADE_DURATION_MS = 150;
  * The backdrop of a sheet or dialog. It is drawn in the app's own view tree: iOS cannot present a
  * picker or a share sheet while a native Modal is closing.
  */
-export function ModalLayer({ onClose, ...boxProps }: ModalLayerProps): ReactElement {
+export function ModalLayer({
+  onClose,
+  hasBottomInset = true,
+  ...boxProps
+}: ModalLayerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
   const { modalStore } = useOverlayStores();
   // Android calls the newest back listener first, so each layer subscribes once, when it opens.
   const latestOnClose = useRef(onClose);
@@ -41,6 +49,12 @@ export function ModalLayer({ onClose, ...boxProps }: ModalLayerProps): ReactElem
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  const safeAreaMargins = {
+    marginTop: insets.top,
+    marginBottom: hasBottomInset ? insets.bottom : 0,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
   return (
     <Animated.View
       entering={FadeIn.duration(FADE_DURATION_MS)}
@@ -55,7 +69,7 @@ export function ModalLayer({ onClose, ...boxProps }: ModalLayerProps): ReactElem
         onPress={() => onClose?.()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
-      <Box flex={1} pointerEvents="box-none" {...boxProps} />
+      <Box flex={1} pointerEvents="box-none" style={safeAreaMargins} {...boxProps} />
     </Animated.View>
   );
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Input } from './Input';
+import { Input, type InputProps } from './Input';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<InputProps, 'ref'> {
   /** Also the name that screen readers announce. */
   placeholder: string;
   query: string;
@@ -16,7 +16,12 @@ interface SearchFieldProps {
 
 const MAX_QUERY_LENGTH = 100;
 
-export function SearchField({ placeholder, query, onChangeQuery }: SearchFieldProps): ReactElement {
+export function SearchField({
+  ref,
+  placeholder,
+  query,
+  onChangeQuery,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Box
@@ -28,6 +33,7 @@ export function SearchField({ placeholder, query, onChangeQuery }: SearchFieldPr
     >
       <Icon icon={Search} size={18} color="textMuted" />
       <Input
+        ref={ref}
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}

@@ -16,7 +16,7 @@ export function Sheet(props: SheetPanelProps): ReactElement | null {
   }
   return (
     <Portal>
-      <ModalLayer onClose={props.onClose} justifyContent="flex-end">
+      <ModalLayer onClose={props.onClose} hasBottomInset={false} justifyContent="flex-end">
         <SheetPanel {...props} />
       </ModalLayer>
     </Portal>

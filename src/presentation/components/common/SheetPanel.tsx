@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsTypingInLandscape } from '../../hooks/useIsTypingInLandscape';
 import { useAppTheme } from '../../theme/theme';
 import { Box } from './Box';
 import { IconButton } from './IconButton';
@@ -34,9 +36,11 @@ export function SheetPanel({
   const headerSpacing = isFullHeight ? 'xxs' : 'm';
   const insets = useSafeAreaInsets();
   const { spacing } = useAppTheme();
+  const isTypingInLandscape = useIsTypingInLandscape();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
+  useAnnouncement(title);
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
 
   const dragGesture = Gesture.Pan()
@@ -55,7 +59,7 @@ export function SheetPanel({
       style={[
         styles.panel,
         isFullHeight && styles.fullHeight,
-        { marginTop: insets.top + spacing.xl },
+        { marginTop: spacing.xl },
         offsetStyle,
       ]}
     >
@@ -69,31 +73,37 @@ export function SheetPanel({
         backgroundColor="surfaceModal"
         style={{ paddingBottom: insets.bottom }}
       >
-        <GestureDetector gesture={dragGesture}>
-          <Box
-            collapsable={false}
-            paddingHorizontal="l"
-            paddingTop="m"
-            paddingBottom={headerSpacing}
-            gap={headerSpacing}
-          >
+        {!isTypingInLandscape && (
+          <GestureDetector gesture={dragGesture}>
             <Box
-              alignSelf="center"
-              width={40}
-              height={4}
-              borderRadius="round"
-              backgroundColor="outline"
-            />
-            <Box flexDirection="row" alignItems="center">
-              <Text role="heading" variant="sheetTitle" numberOfLines={2} flex={1}>
-                {title}
-              </Text>
-              {isFullHeight && (
-                <IconButton icon={X} label={t('common.closeSheet', { title })} onPress={onClose} />
-              )}
+              collapsable={false}
+              paddingHorizontal="l"
+              paddingTop="m"
+              paddingBottom={headerSpacing}
+              gap={headerSpacing}
+            >
+              <Box
+                alignSelf="center"
+                width={40}
+                height={4}
+                borderRadius="round"
+                backgroundColor="outline"
+              />
+              <Box flexDirection="row" alignItems="center">
+                <Text role="heading" variant="sheetTitle" numberOfLines={2} flex={1}>
+                  {title}
+                </Text>
+                {isFullHeight && (
+                  <IconButton
+                    icon={X}
+                    label={t('common.closeSheet', { title })}
+                    onPress={onClose}
+                  />
+                )}
+              </Box>
             </Box>
-          </Box>
-        </GestureDetector>
+          </GestureDetector>
+        )}
         {children}
       </Box>
     </Animated.View>

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Box } from './Box';
 import { PaneContext } from './paneContext';
@@ -23,12 +22,10 @@ export function SplitView({ detail, children }: SplitViewProps): ReactElement {
         <PaneContext value={isTablet ? 'list' : undefined}>{children}</PaneContext>
       </Box>
       {isDetailMounted && (
-        <Box style={!isTablet && styles.hidden} flex={1} borderLeftWidth={1} borderColor="divider">
+        <Box visible={isTablet} flex={1} borderLeftWidth={1} borderColor="divider">
           <PaneContext value="detail">{detail}</PaneContext>
         </Box>
       )}
     </Box>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

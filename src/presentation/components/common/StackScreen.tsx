@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useIsTypingInLandscape } from '../../hooks/useIsTypingInLandscape';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../theme/theme';
 import { BackButton } from './BackButton';
 import { Box } from './Box';
@@ -23,9 +24,16 @@ export function StackScreen({
   isFullWidth,
   children,
 }: StackScreenProps): ReactElement {
+  const isTypingInLandscape = useIsTypingInLandscape();
   return (
     <ScreenFrame>
-      <Box flexDirection="row" alignItems="center" minHeight={56} paddingHorizontal="xs">
+      <Box
+        visible={!isTypingInLandscape}
+        flexDirection="row"
+        alignItems="center"
+        minHeight={56}
+        paddingHorizontal="xs"
+      >
         <Box width={MIN_TARGET_SIZE}>
           <BackButton />
         </Box>

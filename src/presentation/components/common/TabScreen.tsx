@@ -2,6 +2,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsTypingInLandscape } from '../../hooks/useIsTypingInLandscape';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { COMPACT_FONT_SCALE } from '../../theme/theme';
 import { Box } from './Box';
@@ -21,9 +22,17 @@ interface TabScreenProps {
 export function TabScreen({ title, actions, children }: TabScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isTypingInLandscape = useIsTypingInLandscape();
   return (
     <ScreenFrame hasBottomInset={useIsTablet()}>
-      <Box flexDirection="row" alignItems="center" minHeight={56} paddingLeft="l" paddingRight="xs">
+      <Box
+        visible={!isTypingInLandscape}
+        flexDirection="row"
+        alignItems="center"
+        minHeight={56}
+        paddingLeft="l"
+        paddingRight="xs"
+      >
         <Logo size={28} />
         <Text
           role="heading"

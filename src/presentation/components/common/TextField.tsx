@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Box } from './Box';
 import { Input, type InputProps } from './Input';
@@ -21,6 +22,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { formatNumber } = useFormatters();
   const length = inputProps.value?.length ?? 0;
+  useAnnouncement(errorMessage);
   return (
     <Box gap="xs">
       <Text variant="labelStrong">{label}</Text>
@@ -36,7 +38,7 @@ export function TextField({
       <Box flexDirection="row" gap="m">
         <Box flex={1}>
           {errorMessage ? (
-            <Text role="alert" aria-live="polite" variant="caption" color="error">
+            <Text role="alert" variant="caption" color="error">
               {errorMessage}
             </Text>
           ) : null}

@@ -1,5 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { useTabReselection } from '../../hooks/useTabReselection';
 import { useAppTheme } from '../../theme/theme';
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
@@ -17,6 +19,7 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactElement {
   const { spacing } = useAppTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
+  useTabReselection(() => listRef.current?.scrollToTop({ animated: true }));
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -26,6 +29,7 @@ export function VirtualList<Item>({
     <FlashList
       ref={listRef}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ paddingHorizontal: spacing.l, paddingBottom: spacing.l }}
       {...listProps}

@@ -37,9 +37,12 @@ export function Swatch({
       style={{ backgroundColor: color.hex }}
     >
       {color.kind === 'blender' && (
-        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          <Line x1="0" y1="100%" x2="100%" y2="0" stroke={colors.textMuted} strokeOpacity={0.4} />
-        </Svg>
+        // Yoga would subtract the swatch's padding from the percentages.
+        <Box style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%">
+            <Line x1="0" y1="100%" x2="100%" y2="0" stroke={colors.textMuted} strokeOpacity={0.4} />
+          </Svg>
+        </Box>
       )}
       {children}
     </Box>

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DecodedPhoto } from '../../../data/photos/decodePhoto';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COMPACT_FONT_SCALE } from '../../theme/theme';
 import { Box } from '../common/Box';
 import { Text } from '../common/Text';
@@ -26,6 +27,10 @@ export function ColorSampler({ photo, sampling, children }: ColorSamplerProps): 
     sampling;
   const isChoosingPaper = lighting.status === 'choosingPaper';
   const loupeSample = isChoosingPaper ? lighting.point && readSample(lighting.point) : sample;
+  const instruction = isChoosingPaper
+    ? t(`photos.lighting.${lighting.problem ?? 'instruction'}`)
+    : undefined;
+  useAnnouncement(instruction);
 
   return (
     <PhotoSampler
@@ -47,13 +52,12 @@ export function ColorSampler({ photo, sampling, children }: ColorSamplerProps): 
         >
           <Text
             role="alert"
-            aria-live="polite"
             variant="label"
             color="onOverlay"
             textAlign="center"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
-            {t(`photos.lighting.${lighting.problem ?? 'instruction'}`)}
+            {instruction}
           </Text>
         </Box>
       )}

@@ -6,7 +6,7 @@ export const photos = {
   removed: 'Photo removed',
   missing: 'This photo is missing',
   reading: 'Reading the photo…',
-  notSaved: 'This photo stays on your phone and is not saved',
+  notSaved: 'This photo stays on your device and is not saved',
   errors: {
     cameraUnavailable: 'No camera is available. Choose a photo instead.',
     unreadable: 'This photo could not be read. Try another one.',
@@ -15,7 +15,7 @@ export const photos = {
   permission: {
     title: 'Camera access is off',
     message:
-      'Nibwise needs the camera to photograph colours. Photos never leave your phone. Allow it in the settings, or choose an existing photo instead.',
+      'Nibwise needs the camera to photograph colours. Photos never leave your device. Allow access in the settings, or choose an existing photo instead.',
     openSettings: 'Open settings',
   },
   sampler: {
