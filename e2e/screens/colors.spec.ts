@@ -20,6 +20,8 @@ test('filled collection', async ({ app, page, t }) => {
   await app.pressControl(t('colors.largeSwatches'));
   await page.getByRole('searchbox').fill('zzz');
   await app.captureScreen('colors-no-result');
+  await page.getByRole('searchbox').fill('R156');
+  await app.captureScreen('colors-catalog-fallback');
   await page.getByRole('searchbox').fill('#DE859B');
   await app.captureScreen('colors-hex');
   await app.pressControl('R210');

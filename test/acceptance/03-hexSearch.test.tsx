@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { differenceCiede2000 } from 'culori';
 import { catalog } from '../support/markers';
-import { getButton, listLabels } from '../support/queries';
+import { listLabels } from '../support/queries';
 import { renderApp } from '../support/renderApp';
 
 test('sorts the results of a hex search by deltaE', async () => {
@@ -13,7 +13,6 @@ test('sorts the results of a hex search by deltaE', async () => {
   const { user } = await renderApp();
 
   await user.type(screen.getByRole('searchbox'), '#3A7BD5');
-  await user.press(getButton('Search the whole catalogue'));
 
   const shownDeltaEs = listLabels(/ΔE/).map(label => label.split('ΔE ')[1]);
   expect(shownDeltaEs.slice(0, 12)).toEqual(expectedDeltaEs);

@@ -66,3 +66,29 @@ test('opens the detail beside the grid on a tablet', async () => {
   expect(screen.getByRole('heading', { name: 'R29' })).toBeOnTheScreen();
   expect(screen.getByRole('searchbox')).toBeOnTheScreen();
 });
+
+test('hides unknown markers while a brand is selected', async () => {
+  const { user } = await renderApp({ ownedMarkerIds: ['retired-series:X9', 'ohuhu-honolulu:Y27'] });
+
+  await user.press(getButton('Brand'));
+  await user.press(screen.getByRole('checkbox', { name: 'Ohuhu' }));
+
+  expect(getButton('Show 1 marker')).toBeOnTheScreen();
+});
+
+test('searches the catalog when no owned marker matches', async () => {
+  const { user } = await renderColors();
+
+  await user.paste(screen.getByRole('searchbox'), 'BV315');
+
+  expect(listShownCodes()).toEqual(['BV315']);
+  expect(screen.getByText(/from the whole catalogue/)).toBeOnTheScreen();
+});
+
+test('keeps to the collection when an owned marker matches', async () => {
+  const { user } = await renderColors();
+
+  await user.paste(screen.getByRole('searchbox'), 'R2');
+
+  expect(listShownCodes()).toEqual(['R29']);
+});

@@ -35,13 +35,7 @@ export function ColorResults({
   const { query, setQuery, filter, setFilter, sections, resultCount, showMoreResults } = browser;
   const hasQuery = query.trim() !== '';
   const queryHex = parseHex(query);
-  const widenSearchButton = hasQuery && isFilterActive(filter) && (
-    <Button
-      variant="text"
-      label={t('colors.searchCatalog')}
-      onPress={() => setFilter(EMPTY_FILTER)}
-    />
-  );
+  const canSearchCatalog = hasQuery && isFilterActive(filter) && !browser.isCatalogFallback;
 
   if (isHexQuery(query) && !queryHex) {
     return (
@@ -50,17 +44,15 @@ export function ColorResults({
       </ScrollContent>
     );
   }
-  if (filter.isOwnedOnly && ownedCount === 0) {
+  if (filter.isOwnedOnly && ownedCount === 0 && !browser.isCatalogFallback) {
     return (
       <ScrollContent>
         <NoMarkersState title={t('colors.empty.title')} message={t('colors.empty.message')}>
-          {widenSearchButton || (
-            <Button
-              variant="text"
-              label={t('colors.browseCatalog')}
-              onPress={() => setFilter(EMPTY_FILTER)}
-            />
-          )}
+          <Button
+            variant="text"
+            label={t('colors.browseCatalog')}
+            onPress={() => setFilter(EMPTY_FILTER)}
+          />
         </NoMarkersState>
       </ScrollContent>
     );
@@ -78,7 +70,6 @@ export function ColorResults({
               onPress={() => setFilter({ ...EMPTY_FILTER, isOwnedOnly: filter.isOwnedOnly })}
             />
           )}
-          {widenSearchButton}
         </NoResultsState>
       </ScrollContent>
     );
@@ -93,17 +84,32 @@ export function ColorResults({
           {...result}
           isDense={isGridDense}
           isSelected={result.marker.inkId === selectedInkId}
-          hasOwnedBadge={!filter.isOwnedOnly}
+          hasOwnedBadge={!filter.isOwnedOnly || browser.isCatalogFallback}
           onPress={onSelect}
         />
       )}
-      header={queryHex ? <HexBanner hex={queryHex} /> : undefined}
+      header={
+        <>
+          {browser.isCatalogFallback && (
+            <Box paddingBottom="m">
+              <Notice message={t('colors.catalogFallback')} />
+            </Box>
+          )}
+          {queryHex ? <HexBanner hex={queryHex} /> : null}
+        </>
+      }
       footer={
         <Box paddingTop="s">
           {showMoreResults && (
             <Button variant="secondary" label={t('common.showMore')} onPress={showMoreResults} />
           )}
-          {widenSearchButton}
+          {canSearchCatalog && (
+            <Button
+              variant="text"
+              label={t('colors.searchCatalog')}
+              onPress={() => setFilter(EMPTY_FILTER)}
+            />
+          )}
         </Box>
       }
     />

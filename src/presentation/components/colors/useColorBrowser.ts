@@ -9,8 +9,10 @@ import {
   dependsOnOwnership,
   EMPTY_FILTER,
   filterMarkers,
+  isFilterActive,
   type MarkerFilter,
 } from '../../../domain/collection/markerFilter';
+import type { Marker } from '../../../domain/entities/marker';
 import type { OwnedMarkersById } from '../../../domain/entities/ownedMarker';
 import { useCatalog, useCollection } from '../../hooks/useCollection';
 import { useMarkerSearch } from '../../hooks/useMarkerSearch';
@@ -27,11 +29,14 @@ export interface ColorBrowser {
   setFilter: (filter: MarkerFilter) => void;
   sections: GridSection<SearchResult>[];
   resultCount: number;
+  /** True when `query` finds nothing within `filter`, and `sections` holds its results in the whole catalog. */
+  isCatalogFallback: boolean;
   /** Defined while a hex search has more results than it shows. */
   showMoreResults?: () => void;
 }
 
 const NO_OWNED_MARKERS: OwnedMarkersById = new Map();
+const NO_MARKERS: readonly Marker[] = [];
 
 export function useColorBrowser(): ColorBrowser {
   const { t } = useTranslation();
@@ -50,7 +55,14 @@ export function useColorBrowser(): ColorBrowser {
     () => filterMarkers(catalog, relevantOwnedMarkers, filter),
     [catalog, relevantOwnedMarkers, filter],
   );
-  const searchResults = useMarkerSearch(candidates, query, hexResultCount);
+  const filteredResults = useMarkerSearch(candidates, query, hexResultCount);
+  const isCatalogFallback = filteredResults?.length === 0 && isFilterActive(filter);
+  const catalogResults = useMarkerSearch(
+    isCatalogFallback ? catalog.inks : NO_MARKERS,
+    query,
+    hexResultCount,
+  );
+  const searchResults = isCatalogFallback ? catalogResults : filteredResults;
   const sortedSections = useMarkerSections(candidates, useSettings().sortOrder);
 
   const sections = useMemo(() => {
@@ -61,15 +73,17 @@ export function useColorBrowser(): ColorBrowser {
       title: t('colors.unknownMarkers'),
       items: unknownMarkers.map(marker => ({ marker })),
     };
-    return filter.isOwnedOnly && unknownMarkers.length > 0
+    const isWholeCollection =
+      filter.isOwnedOnly && !isFilterActive({ ...filter, isOwnedOnly: false });
+    return isWholeCollection && unknownMarkers.length > 0
       ? [...sortedSections, unknownSection]
       : sortedSections;
-  }, [searchResults, sortedSections, unknownMarkers, filter.isOwnedOnly, t]);
+  }, [searchResults, sortedSections, unknownMarkers, filter, t]);
 
   const hasMoreResults =
     isHexQuery(query) &&
     searchResults?.length === hexResultCount &&
-    candidates.length > hexResultCount;
+    (isCatalogFallback ? catalog.inks : candidates).length > hexResultCount;
   return {
     query,
     setQuery: nextQuery => setSearch({ query: nextQuery, hexResultCount: HEX_RESULT_PAGE_SIZE }),
@@ -77,6 +91,7 @@ export function useColorBrowser(): ColorBrowser {
     setFilter,
     sections,
     resultCount: sections.reduce((count, { items }) => count + items.length, 0),
+    isCatalogFallback,
     showMoreResults: hasMoreResults
       ? () => setSearch({ query, hexResultCount: hexResultCount + HEX_RESULT_PAGE_SIZE })
       : undefined,

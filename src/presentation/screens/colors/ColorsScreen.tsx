@@ -8,10 +8,9 @@ import { DamagedRecordsNotice } from '../../components/backup/DamagedRecordsNoti
 import { ColorResults } from '../../components/colors/ColorResults';
 import { FilterChips } from '../../components/colors/FilterChips';
 import { useColorBrowser } from '../../components/colors/useColorBrowser';
-import { Box } from '../../components/common/Box';
 import { DetailPlaceholder } from '../../components/common/DetailPlaceholder';
+import { FilterBar } from '../../components/common/FilterBar';
 import { IconButton } from '../../components/common/IconButton';
-import { SearchField } from '../../components/common/SearchField';
 import { SplitView } from '../../components/common/SplitView';
 import { TabScreen } from '../../components/common/TabScreen';
 import { MarkerDetail } from '../../components/markerDetail/MarkerDetail';
@@ -74,20 +73,17 @@ export function ColorsScreen(): ReactElement {
     <SplitView detail={detail}>
       <TabScreen title={t('app.tabs.colors')} actions={actions}>
         <DamagedRecordsNotice />
-        <Box paddingTop="xs" paddingBottom="s" gap="s">
-          <Box paddingHorizontal="l">
-            <SearchField
-              placeholder={t('markers.searchPlaceholder')}
-              query={browser.query}
-              onChangeQuery={browser.setQuery}
-            />
-          </Box>
+        <FilterBar
+          placeholder={t('markers.searchPlaceholder')}
+          query={browser.query}
+          onChangeQuery={browser.setQuery}
+        >
           <FilterChips
             filter={browser.filter}
             onChange={browser.setFilter}
             resultCount={browser.resultCount}
           />
-        </Box>
+        </FilterBar>
         <ColorResults
           browser={browser}
           selectedInkId={isTablet ? selectedMarker?.inkId : undefined}

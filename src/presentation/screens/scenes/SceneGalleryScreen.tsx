@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SceneCategory } from '../../../domain/entities/scene';
-import { Box } from '../../components/common/Box';
 import { Button } from '../../components/common/Button';
+import { FilterBar } from '../../components/common/FilterBar';
 import { NoResultsState } from '../../components/common/NoResultsState';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { SearchField } from '../../components/common/SearchField';
 import { StackScreen } from '../../components/common/StackScreen';
 import { SceneCategoryChips } from '../../components/scenes/SceneCategoryChips';
 import { SceneGrid } from '../../components/scenes/SceneGrid';
@@ -24,16 +23,9 @@ export function SceneGalleryScreen(): ReactElement {
 
   return (
     <StackScreen title={t('scenes.title')} isFullWidth>
-      <Box paddingBottom="s" gap="s">
-        <Box paddingHorizontal="l">
-          <SearchField
-            placeholder={t('scenes.searchPlaceholder')}
-            query={query}
-            onChangeQuery={setQuery}
-          />
-        </Box>
+      <FilterBar placeholder={t('scenes.searchPlaceholder')} query={query} onChangeQuery={setQuery}>
         <SceneCategoryChips selectedCategory={category} onSelect={setCategory} />
-      </Box>
+      </FilterBar>
       {scenes.length > 0 ? (
         <SceneGrid scenes={scenes} scrollResetKey={`${category}:${query}`} />
       ) : (

@@ -28,4 +28,5 @@ export const colors: typeof english = {
     title: 'Wähle einen Marker',
     message: 'Hier siehst du seine Abstufungen, Mischungen und Entsprechungen bei allen Marken.',
   },
+  catalogFallback: 'Kein Treffer mit deinen Filtern. Diese stammen aus dem ganzen Katalog.',
 };

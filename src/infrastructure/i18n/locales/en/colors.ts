@@ -26,4 +26,5 @@ export const colors = {
     title: 'Choose a marker',
     message: 'See its shades, blends and equivalents in every brand.',
   },
+  catalogFallback: 'No match within your filters. These are from the whole catalogue.',
 };

@@ -28,4 +28,5 @@ export const colors: typeof english = {
     title: 'Elige un rotulador',
     message: 'Verás sus tonos, mezclas y equivalentes en cada marca.',
   },
+  catalogFallback: 'Sin resultados con tus filtros. Estos son de todo el catálogo.',
 };

@@ -28,4 +28,5 @@ export const colors: typeof english = {
     title: 'Choisissez un marqueur',
     message: 'Découvrez ses nuances, ses mélanges et ses équivalents dans chaque marque.',
   },
+  catalogFallback: 'Aucun résultat avec vos filtres. Voici ceux de tout le catalogue.',
 };

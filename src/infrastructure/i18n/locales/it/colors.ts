@@ -28,4 +28,5 @@ export const colors: typeof english = {
     title: 'Scegli un pennarello',
     message: 'Scopri toni, mescolanze ed equivalenti in ogni marca.',
   },
+  catalogFallback: 'Nessun risultato con i tuoi filtri. Questi vengono da tutto il catalogo.',
 };

@@ -28,4 +28,5 @@ export const colors: typeof english = {
     title: 'Escolha um marcador',
     message: 'Veja seus tons, misturas e equivalentes em cada marca.',
   },
+  catalogFallback: 'Nenhum resultado com seus filtros. Estes são do catálogo inteiro.',
 };
