@@ -52,3 +52,22 @@ test('ticks a single marker that was found by its old code', async () => {
 
   expect(getButton('Done · 1 owned')).toBeOnTheScreen();
 });
+
+test('opens a brand at the series with the most owned markers', async () => {
+  await renderApp({
+    initialRoute: 'BrandSetup',
+    params: { brandId: 'copic' },
+    ownedMarkerIds: ['copic-sketch:B24', 'copic-ciao:G28', 'copic-ciao:R29'],
+  });
+
+  expect(screen.getByRole('radio', { name: 'Ciao' })).toBeChecked();
+});
+
+test('starts a custom marker with the brand name that was not found', async () => {
+  const { user } = await renderApp({ initialRoute: 'Brands' });
+  await user.paste(screen.getByRole('searchbox'), 'Tombow');
+
+  await user.press(getButton('Add a custom marker'));
+
+  expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Tombow');
+});

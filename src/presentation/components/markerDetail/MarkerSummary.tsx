@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Lab } from '../../../domain/color/lab';
 import { hasColor, type Marker } from '../../../domain/entities/marker';
 import { useCopyText } from '../../hooks/useCopyText';
-import { MIN_TARGET_SIZE } from '../../theme/theme';
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../theme/theme';
 import { Box } from '../common/Box';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -31,46 +31,48 @@ export function MarkerSummary({ marker }: MarkerSummaryProps): ReactElement {
     marker.isMeasured && t('markers.measured'),
   );
   return (
-    <Swatch
-      color={marker}
-      hasOutline={false}
-      paddingHorizontal="l"
-      paddingTop="l"
-      paddingBottom="xs"
-    >
-      <SwatchText backgroundHex={hex} variant="label">
-        {origin}
-      </SwatchText>
-      <SwatchText backgroundHex={hex} role="heading" variant="display">
-        {marker.code}
-      </SwatchText>
+    <Swatch color={marker} hasOutline={false} flexGrow={1} justifyContent="flex-end">
       <Box
-        flexDirection="row"
-        flexWrap="wrap"
-        alignItems="center"
-        justifyContent="space-between"
-        columnGap="m"
-        minHeight={MIN_TARGET_SIZE}
+        width="100%"
+        maxWidth={MAX_CONTENT_WIDTH}
+        alignSelf="center"
+        padding="l"
+        paddingBottom="xs"
       >
-        <SwatchText backgroundHex={hex} variant="stackTitle">
-          {getMarkerName(t, marker)}
+        <SwatchText backgroundHex={hex} variant="label">
+          {origin}
         </SwatchText>
-        {hasColor(marker) && (
-          <Touchable
-            aria-label={t('markerDetail.copyHex', { hex })}
-            accessibilityHint={formatLab(marker.lab)}
-            onPress={() => copyText(hex)}
-            flexDirection="row"
-            alignItems="center"
-            gap="xs"
-            minHeight={MIN_TARGET_SIZE}
-          >
-            <Icon icon={Copy} size={13} backgroundHex={hex} />
-            <SwatchText backgroundHex={hex} variant="captionStrong">
-              {joinDetails(hex, formatLab(marker.lab))}
-            </SwatchText>
-          </Touchable>
-        )}
+        <SwatchText backgroundHex={hex} role="heading" variant="display">
+          {marker.code}
+        </SwatchText>
+        <Box
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap="m"
+          minHeight={MIN_TARGET_SIZE}
+        >
+          <SwatchText backgroundHex={hex} variant="stackTitle">
+            {getMarkerName(t, marker)}
+          </SwatchText>
+          {hasColor(marker) && (
+            <Touchable
+              aria-label={t('markerDetail.copyHex', { hex })}
+              accessibilityHint={formatLab(marker.lab)}
+              onPress={() => copyText(hex)}
+              flexDirection="row"
+              alignItems="center"
+              gap="xs"
+              minHeight={MIN_TARGET_SIZE}
+            >
+              <Icon icon={Copy} size={13} backgroundHex={hex} />
+              <SwatchText backgroundHex={hex} variant="captionStrong">
+                {joinDetails(hex, formatLab(marker.lab))}
+              </SwatchText>
+            </Touchable>
+          )}
+        </Box>
       </Box>
     </Swatch>
   );

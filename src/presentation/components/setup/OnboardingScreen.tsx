@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useUpdateSettings } from '../../hooks/useSettings';
+import { MAX_CONTENT_WIDTH } from '../../theme/theme';
 import { Box } from '../common/Box';
 import { Button } from '../common/Button';
 import { ContentColumn } from '../common/ContentColumn';
@@ -13,14 +15,16 @@ interface OnboardingScreenProps {
 
 /** Welcome, brands, and markers chosen. */
 const STEP_NUMBERS = [1, 2, 3];
+const SINGLE_COLUMN_WIDTH = 560;
 
 /** The frame of the first-launch screens: progress and Skip. */
 export function OnboardingScreen({ stepNumber, children }: OnboardingScreenProps): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
+  const isPhoneLandscape = useIsPhoneLandscape();
   return (
     <ScreenFrame>
-      <ContentColumn maxWidth={560}>
+      <ContentColumn maxWidth={isPhoneLandscape ? MAX_CONTENT_WIDTH : SINGLE_COLUMN_WIDTH}>
         <Box
           flexDirection="row"
           alignItems="center"
@@ -45,12 +49,14 @@ export function OnboardingScreen({ stepNumber, children }: OnboardingScreenProps
               />
             ))}
           </Box>
-          <Button
-            variant="text"
-            isCompact
-            label={t('setup.skip')}
-            onPress={() => updateSettings({ onboardingDone: true })}
-          />
+          {stepNumber < STEP_NUMBERS.length && (
+            <Button
+              variant="text"
+              isCompact
+              label={t('setup.skip')}
+              onPress={() => updateSettings({ onboardingDone: true })}
+            />
+          )}
         </Box>
         {children}
       </ContentColumn>

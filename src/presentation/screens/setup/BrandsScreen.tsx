@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { Footer } from '../../components/common/Footer';
 import { StackScreen } from '../../components/common/StackScreen';
-import { Text } from '../../components/common/Text';
-import { BrandList } from '../../components/setup/BrandList';
+import { BrandBrowser } from '../../components/setup/BrandBrowser';
 import { OnboardingScreen } from '../../components/setup/OnboardingScreen';
 import { useCollection } from '../../hooks/useCollection';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
@@ -15,37 +13,27 @@ export function BrandsScreen({ navigation }: ScreenProps<'Brands'>): ReactElemen
   const { onboardingDone } = useSettings();
   const updateSettings = useUpdateSettings();
   const { ownedCount } = useCollection();
-  const finishLabel =
-    ownedCount > 0 ? t('setup.finishWith', { count: ownedCount }) : t('setup.finishEmpty');
+  const hasMarkers = ownedCount > 0;
+  const emptyLabel = t(onboardingDone ? 'common.done' : 'setup.finishEmpty');
+  const doneButton = (
+    <Button
+      flex={1}
+      variant={hasMarkers ? 'primary' : 'secondary'}
+      label={hasMarkers ? t('setup.finishWith', { count: ownedCount }) : emptyLabel}
+      onPress={onboardingDone ? navigation.goBack : () => updateSettings({ onboardingDone: true })}
+    />
+  );
 
   if (onboardingDone) {
     return (
       <StackScreen title={t('markers.addMarkers')}>
-        <BrandList />
-        <Footer>
-          <Button
-            flex={1}
-            label={ownedCount > 0 ? finishLabel : t('common.done')}
-            onPress={navigation.goBack}
-          />
-        </Footer>
+        <BrandBrowser doneButton={doneButton} />
       </StackScreen>
     );
   }
   return (
-    <OnboardingScreen stepNumber={ownedCount > 0 ? 3 : 2}>
-      <Text role="heading" variant="title" paddingHorizontal="l" paddingBottom="m">
-        {t('setup.brandsTitle')}
-      </Text>
-      <BrandList />
-      <Footer>
-        <Button
-          flex={1}
-          variant={ownedCount > 0 ? 'primary' : 'secondary'}
-          label={finishLabel}
-          onPress={() => updateSettings({ onboardingDone: true })}
-        />
-      </Footer>
+    <OnboardingScreen stepNumber={hasMarkers ? 3 : 2}>
+      <BrandBrowser title={t('setup.brandsTitle')} doneButton={doneButton} />
     </OnboardingScreen>
   );
 }

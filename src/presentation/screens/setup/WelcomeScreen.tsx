@@ -12,26 +12,37 @@ import { Wordmark } from '../../components/common/Wordmark';
 import { AppearanceControls } from '../../components/settings/AppearanceControls';
 import { MarkerLineupIllustration } from '../../components/setup/MarkerLineupIllustration';
 import { OnboardingScreen } from '../../components/setup/OnboardingScreen';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const isRow = useIsPhoneLandscape();
+  const columnFlex = isRow ? 1 : undefined;
   return (
     <OnboardingScreen stepNumber={1}>
-      <ScrollContent justifyContent="center">
-        <Box aria-hidden flexGrow={1} maxHeight={320}>
-          <Box style={StyleSheet.absoluteFill}>
-            <MarkerLineupIllustration />
+      <ScrollContent
+        flexDirection={isRow ? 'row' : 'column'}
+        justifyContent="center"
+        columnGap="xxl"
+      >
+        <Box flex={columnFlex} flexGrow={1} justifyContent="center" gap="l">
+          <Box aria-hidden flexGrow={1} maxHeight={320}>
+            <Box style={StyleSheet.absoluteFill}>
+              <MarkerLineupIllustration />
+            </Box>
           </Box>
+          <Wordmark />
+          <Text variant="bodyMuted" fontSize={17} lineHeight={25}>
+            {t('setup.tagline')}
+          </Text>
         </Box>
-        <Wordmark />
-        <Text variant="bodyMuted" fontSize={17} lineHeight={25}>
-          {t('setup.tagline')}
-        </Text>
-        <AppearanceControls />
-        <Card>
-          <RestoreRow />
-        </Card>
+        <Box flex={columnFlex} justifyContent="center" gap="l">
+          <AppearanceControls />
+          <Card>
+            <RestoreRow />
+          </Card>
+        </Box>
       </ScrollContent>
       <Footer>
         <Button flex={1} label={t('setup.start')} onPress={() => navigation.navigate('Brands')} />
