@@ -9,6 +9,12 @@ test('matching the example picture', async ({ app, t }) => {
   await app.tapPhoto(0.5, 0.42);
   await app.captureScreen('match-results');
   await app.pressControl(t('match.keep'));
+  await app.tapPhoto(0.5, 0.1);
+  await app.pressControl(t('match.keep'));
+  await app.captureScreen('match-kept');
+  await app.pressControl(t('match.kept'));
+  await app.captureScreen('match-kept-sheet');
+  await app.pressControl(t('common.done'));
   await app.pressControl(t('photos.lighting.fix'));
   await app.tapPhoto(0.8, 0.8);
   await app.captureScreen('match-lighting');

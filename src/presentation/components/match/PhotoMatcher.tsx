@@ -4,11 +4,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DecodedPhoto } from '../../../data/photos/decodePhoto';
-import type { ImagePoint } from '../../../domain/color/pixelImage';
-import { toggleItem } from '../../../domain/common/toggleItem';
-import { MAX_PALETTE_COLOR_COUNT } from '../../../domain/entities/limits';
 import { useCollection } from '../../hooks/useCollection';
-import { useSnackbar } from '../../hooks/useSnackbar';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { PrivacyNote } from '../common/PrivacyNote';
@@ -18,8 +14,9 @@ import { ColorSampler } from '../photos/ColorSampler';
 import { OverlayButton } from '../photos/OverlayButton';
 import { PhotoLayout } from '../photos/PhotoLayout';
 import { useColorSampling } from '../photos/useColorSampling';
-import { KeptPicks } from './KeptPicks';
+import { KeptPicksBar } from './KeptPicksBar';
 import { MatchResults } from './MatchResults';
+import { useKeptPicks } from './useKeptPicks';
 
 interface PhotoMatcherProps {
   photo: DecodedPhoto;
@@ -27,33 +24,22 @@ interface PhotoMatcherProps {
 
 export function PhotoMatcher({ photo }: PhotoMatcherProps): ReactElement {
   const { t } = useTranslation();
-  const { showMessage } = useSnackbar();
   const sampling = useColorSampling(photo.pixels);
-  const [keptPoints, setKeptPoints] = useState<ImagePoint[]>([]);
+  const keptPicks = useKeptPicks(sampling.readSample);
   const [isPlanOpen, setIsPlanOpen] = useState(false);
   const hasUsableMarkers = useCollection().usableMarkers.length > 0;
   const { sample, lighting } = sampling;
-  const isSampleKept = sample !== undefined && keptPoints.includes(sample.point);
-
-  function toggleKeptPoint(point: ImagePoint): void {
-    const nextPoints = toggleItem(keptPoints, point);
-    if (nextPoints.length > MAX_PALETTE_COLOR_COUNT) {
-      showMessage(t('match.keptLimit', { limit: MAX_PALETTE_COLOR_COUNT }));
-    } else {
-      setKeptPoints(nextPoints);
-    }
-  }
+  const { picks, addPick, removePick } = keptPicks;
+  const currentPick = picks.find(({ hex }) => hex === sample?.hex);
 
   const sampler = (
     <ColorSampler photo={photo} sampling={sampling}>
       {sample && (
         <OverlayButton
-          icon={isSampleKept ? Check : Pin}
-          label={
-            isSampleKept ? t('match.keptCount', { total: keptPoints.length }) : t('match.keep')
-          }
-          isHighlighted={isSampleKept}
-          onPress={() => toggleKeptPoint(sample.point)}
+          icon={currentPick ? Check : Pin}
+          label={currentPick ? t('match.keptCount', { total: picks.length }) : t('match.keep')}
+          isHighlighted={currentPick !== undefined}
+          onPress={() => (currentPick ? removePick(currentPick.point) : addPick(sample.point))}
         />
       )}
     </ColorSampler>
@@ -67,9 +53,6 @@ export function PhotoMatcher({ photo }: PhotoMatcherProps): ReactElement {
         ) : (
           <Notice title={t('match.hint.title')} message={t('match.hint.message')} />
         )}
-        {keptPoints.length > 0 && (
-          <KeptPicks samples={keptPoints.map(sampling.readSample)} onRemove={toggleKeptPoint} />
-        )}
         {hasUsableMarkers && (
           <Button
             variant="secondary"
@@ -80,6 +63,7 @@ export function PhotoMatcher({ photo }: PhotoMatcherProps): ReactElement {
         )}
         <PrivacyNote message={t('photos.notSaved')} />
       </ScrollContent>
+      {picks.length > 0 && <KeptPicksBar keptPicks={keptPicks} />}
       {isPlanOpen && (
         <PhotoPlanSheet
           photo={photo}

@@ -2,7 +2,7 @@ export const match = {
   intro: {
     title: 'Find any colour in your markers',
     message: 'Open a reference photo and tap it to see which of your markers come closest.',
-    privacy: 'Photos stay on your phone and are not saved',
+    privacy: 'Photos stay on your device and are not saved',
   },
   tryExample: 'Try an example picture',
   hint: {
