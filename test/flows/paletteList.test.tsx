@@ -97,3 +97,12 @@ test('lets the screen sleep when the easel is closed', async () => {
 
   expect(services.keepAwake.setEnabled).toHaveBeenLastCalledWith(false);
 });
+
+test('says so when Undo deletes the open palette', async () => {
+  const { user } = await chooseMenuAction('Duplicate');
+  await user.press(getButton(/^Harbour \(copy\)/));
+
+  await user.press(getButton('Undo'));
+
+  expect(screen.getByText('This palette was deleted')).toBeOnTheScreen();
+});

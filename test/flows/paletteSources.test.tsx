@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createStripedPng } from '../support/images';
 import { getMarker } from '../support/markers';
 import { listEditorCodes } from '../support/paletteQueries';
 import { STARTER_MARKER_IDS } from '../support/palettes';
 import { getButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { readUserData } from '../support/storage';
 
 function openScene(ownedMarkerIds = STARTER_MARKER_IDS) {
@@ -36,6 +36,7 @@ async function pastePaletteText(text) {
   });
   await services.clipboard.writeText(text);
   await user.press(getButton('Paste'));
+  return services;
 }
 
 test('asks for markers when fewer than three are usable', async () => {
@@ -105,4 +106,17 @@ test('explains that a newer format needs an update', async () => {
   await pastePaletteText('PALETTE v2|Sky|scene\ncopic-sketch:B24|#8ACEF3');
 
   expect(screen.getByText(/newer version of Nibwise/)).toBeOnTheScreen();
+});
+
+test('saves one palette for a double tap on Import', async () => {
+  const services = await pastePaletteText('PALETTE v1|Sky|scene\ncopic-sketch:B24|#8ACEF3');
+  const importButton = getButton(/^Import/);
+
+  act(() => {
+    fireEvent.press(importButton);
+    fireEvent.press(importButton);
+  });
+  await advanceTime(0);
+
+  expect((await readUserData(services)).palettes).toHaveLength(1);
 });

@@ -6,6 +6,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useSavePalette } from '../../hooks/useSavePalette';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ListRow } from '../common/ListRow';
+import { useDraftPrompt } from '../palettes/useDraftPrompt';
 
 interface SavePaletteRowProps {
   name: string;
@@ -17,21 +18,23 @@ export function SavePaletteRow({ name, markerIds }: SavePaletteRowProps): ReactE
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const savePalette = useSavePalette();
+  const promptForDraft = useDraftPrompt();
   const savedPalette = [...useRecords('palettes').values()].find(
     palette =>
       palette.name === name &&
       palette.colors.map(({ markerId }) => markerId).join() === markerIds.join(),
   );
 
+  async function openPalette(paletteId: string): Promise<void> {
+    await promptForDraft(paletteId);
+    navigation.navigate('PaletteEditor', { start: { kind: 'saved', paletteId } });
+  }
+
   return savedPalette ? (
     <ListRow
       icon={BookmarkCheck}
       title={t('ideas.openSavedPalette')}
-      onPress={() =>
-        navigation.navigate('PaletteEditor', {
-          start: { kind: 'saved', paletteId: savedPalette.id },
-        })
-      }
+      onPress={() => openPalette(savedPalette.id)}
     />
   ) : (
     <ListRow

@@ -26,13 +26,6 @@ export interface PaletteEditorState {
   savePalette(name: string): void;
 }
 
-/** Returns the draft with `paletteId` if there is one, otherwise the saved palette. */
-export function useEditedPalette(paletteId: string | undefined): Palette | undefined {
-  const draft = useRecord('paletteDrafts', paletteId);
-  const savedPalette = useRecord('palettes', paletteId);
-  return draft ?? savedPalette;
-}
-
 /** `palette` comes from useEditedPalette. */
 export function usePaletteEditor(palette: Palette): PaletteEditorState {
   const { t } = useTranslation();

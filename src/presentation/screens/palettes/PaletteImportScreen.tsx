@@ -31,6 +31,8 @@ export function PaletteImportScreen({ navigation }: ScreenProps<'PaletteImport'>
   const { showMessage } = useSnackbar();
   const paletteStore = useRecordStore('palettes');
   const context = usePaletteContext();
+  // One id per screen, so that a double tap on Import saves one palette.
+  const [paletteId] = useState(() => idGenerator.generateId());
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
   const disableGuard = useDiscardGuard(hasText);
@@ -65,7 +67,6 @@ export function PaletteImportScreen({ navigation }: ScreenProps<'PaletteImport'>
   }
 
   function importPalette({ name, scheme, resolvedColors }: SharedPalette & ResolvedColors): void {
-    const paletteId = idGenerator.generateId();
     paletteStore.saveRecord({
       id: paletteId,
       name,

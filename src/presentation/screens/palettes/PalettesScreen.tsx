@@ -1,5 +1,4 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Palette } from '../../../domain/entities/palette';
@@ -11,46 +10,26 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { SplitView } from '../../components/common/SplitView';
 import { TabScreen } from '../../components/common/TabScreen';
 import { PaletteEditor } from '../../components/palettes/PaletteEditor';
-import { getPaletteName } from '../../components/palettes/paletteLabels';
 import { PaletteList } from '../../components/palettes/PaletteList';
 import { PaletteSourceButtons } from '../../components/palettes/PaletteSourceButtons';
-import { useEditedPalette } from '../../components/palettes/usePaletteEditor';
+import { useDraftPrompt } from '../../components/palettes/useDraftPrompt';
+import { useEditedPalette } from '../../components/palettes/useEditedPalette';
 import { usePhotoPalette } from '../../components/palettes/usePhotoPalette';
-import { useConfirmation } from '../../hooks/useConfirmation';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useSession } from '../../store/contexts';
 
 export function PalettesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
-  const { stores, getCatalog } = useSession();
-  const requestConfirmation = useConfirmation();
+  const promptForDraft = useDraftPrompt();
   const { isBusy, startPhotoPalette } = usePhotoPalette();
   const [selectedPaletteId, setSelectedPaletteId] = useState<string>();
   const detailPalette = useEditedPalette(isTablet ? selectedPaletteId : undefined);
 
-  function confirmDiscardDraft(palette: Palette): Promise<boolean> {
-    return requestConfirmation({
-      icon: FilePenLine,
-      title: t('palettes.draft.title'),
-      message: t('palettes.draft.message', { name: getPaletteName(t, palette, getCatalog()) }),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('palettes.draft.continue'),
-      isDestructive: true,
-    });
-  }
-
-  async function openPalette(palette: Palette): Promise<void> {
-    const paletteId = palette.id;
-    const isReopeningDraft =
-      stores.paletteDrafts.getState().has(paletteId) && paletteId !== detailPalette?.id;
-    if (isReopeningDraft && (await confirmDiscardDraft(palette))) {
-      stores.paletteDrafts.deleteRecord(paletteId);
-      if (!stores.palettes.getState().has(paletteId)) {
-        return;
-      }
+  async function openPalette({ id: paletteId }: Palette): Promise<void> {
+    if (paletteId === detailPalette?.id || !(await promptForDraft(paletteId))) {
+      return;
     }
     setSelectedPaletteId(paletteId);
     if (!isTablet) {

@@ -171,4 +171,8 @@ export const palettes: typeof english = {
         '{{count}} unbekannte Codes übersprungen: Du hast keine Marker mehr als Ersatz.',
     },
   },
+  missing: {
+    title: 'Diese Palette wurde gelöscht',
+    message: 'Sie gehört nicht mehr zu deinen gespeicherten Paletten.',
+  },
 };

@@ -140,7 +140,7 @@ export const palettes = {
     label: 'Palette text',
     hint: 'You can paste the whole message it came in',
     emptyClipboard: 'There is no text on the clipboard',
-    fallback: 'Your nearest to unknown {{code}}',
+    fallback: 'Replaces {{code}} (unknown)',
     empty: {
       title: 'Got a palette from a friend?',
       message: 'Paste its text to see its markers, and which of them you own, before you save it.',
@@ -164,5 +164,9 @@ export const palettes = {
       unmatched_one: '{{count}} unknown code skipped: you have no marker left to use for it.',
       unmatched_other: '{{count}} unknown codes skipped: you have no markers left to use for them.',
     },
+  },
+  missing: {
+    title: 'This palette was deleted',
+    message: 'It is no longer among your saved palettes.',
   },
 };

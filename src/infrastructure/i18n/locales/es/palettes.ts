@@ -170,4 +170,8 @@ export const palettes: typeof english = {
         'Se omiten {{count}} códigos desconocidos: no te quedan rotuladores que los sustituyan.',
     },
   },
+  missing: {
+    title: 'Esta paleta se ha eliminado',
+    message: 'Ya no está entre tus paletas guardadas.',
+  },
 };

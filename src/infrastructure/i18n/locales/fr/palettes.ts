@@ -172,4 +172,8 @@ export const palettes: typeof english = {
         '{{count}} codes inconnus ignorés : il ne vous reste aucun marqueur pour les remplacer.',
     },
   },
+  missing: {
+    title: 'Cette palette a été supprimée',
+    message: 'Elle ne figure plus parmi vos palettes enregistrées.',
+  },
 };

@@ -168,4 +168,8 @@ export const palettes: typeof english = {
         '{{count}} codici sconosciuti saltati: non ti restano pennarelli per sostituirli.',
     },
   },
+  missing: {
+    title: 'Questa palette è stata eliminata',
+    message: 'Non è più tra le tue palette salvate.',
+  },
 };

@@ -169,4 +169,8 @@ export const palettes: typeof english = {
         '{{count}} códigos desconhecidos ignorados: não sobraram marcadores para substituí-los.',
     },
   },
+  missing: {
+    title: 'Esta paleta foi excluída',
+    message: 'Ela não está mais entre suas paletas salvas.',
+  },
 };
