@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatLocalDate } from '../../../domain/common/localDate';
 import {
   calculateMonthTotals,
   findMonthRange,
@@ -8,7 +7,7 @@ import {
 } from '../../../domain/diary/diaryTotals';
 import { addMonths, getMonth, parseMonth } from '../../../domain/diary/months';
 import type { DiaryEntry } from '../../../domain/entities/diaryEntry';
-import { useServices } from '../../store/contexts';
+import { useLocalDate } from '../../hooks/useLocalDate';
 import { Box } from '../common/Box';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
@@ -27,7 +26,7 @@ type ChartMetric = (typeof CHART_METRICS)[number];
 export function MonthChart({ entries }: MonthChartProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortMonthAndYear } = useDiaryFormatters();
-  const currentMonth = getMonth(formatLocalDate(useServices().clock.getCurrentDate()));
+  const currentMonth = getMonth(useLocalDate());
   const { firstMonth, lastMonth } = useMemo(
     () => findMonthRange(entries, currentMonth),
     [entries, currentMonth],

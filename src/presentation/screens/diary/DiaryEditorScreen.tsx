@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatLocalDate } from '../../../domain/common/localDate';
 import { convertToDiaryEntry, convertToFormValues } from '../../../domain/diary/diaryForm';
 import { MAX_LONG_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../domain/entities/limits';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
@@ -19,6 +18,7 @@ import { saveDiaryEntry } from '../../components/diary/saveDiaryEntry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLocalDate } from '../../hooks/useLocalDate';
 import { useRecord } from '../../hooks/useRecords';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,13 +27,13 @@ import { useSession } from '../../store/contexts';
 export function DiaryEditorScreen({ navigation, route }: ScreenProps<'DiaryEditor'>): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const { clock, idGenerator } = session.services;
+  const { idGenerator } = session.services;
   const { formatNumber } = useFormatters();
   const { showMessage } = useSnackbar();
   const draftPhotos = useDraftPhotos();
   const savedEntry = useRecord('diaryEntries', route.params?.entryId);
   const [entryId] = useState(() => savedEntry?.id ?? idGenerator.generateId());
-  const currentDate = formatLocalDate(clock.getCurrentDate());
+  const currentDate = useLocalDate();
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     mode: 'onTouched',
     defaultValues: convertToFormValues(

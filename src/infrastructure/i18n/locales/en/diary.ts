@@ -50,7 +50,7 @@ export const diary = {
     position: 'Photo {{number}} of {{total}}',
     cover: 'Cover',
     setCover: 'Use as cover',
-    privacy: 'Your photos stay on your phone',
+    privacy: 'Your photos stay on your device',
     limit: 'An entry holds up to {{limit}} photos. Remove one to add another.',
     openHint: 'Opens the photo full screen',
     previous: 'Previous photo',
