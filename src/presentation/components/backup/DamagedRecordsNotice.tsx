@@ -4,6 +4,7 @@ import { groupBy } from '../../../domain/common/groupBy';
 import { useSession } from '../../store/contexts';
 import { Box } from '../common/Box';
 import { Notice } from '../common/Notice';
+import { ScrollContent } from '../common/ScrollContent';
 
 /** Reports the records that could not be read at launch, until the user acknowledges them. */
 export function DamagedRecordsNotice(): ReactElement | null {
@@ -25,13 +26,15 @@ export function DamagedRecordsNotice(): ReactElement | null {
     ([type, records]) => `${t(`backup.contents.${type}`)} (${records.length})`,
   ).join(', ');
   return (
-    <Box paddingHorizontal="l" paddingBottom="s">
-      <Notice
-        tone="error"
-        title={t('backup.damaged.title')}
-        message={t('backup.damaged.message', { contents })}
-        action={{ label: t('backup.damaged.acknowledge'), onPress: acknowledgeDamage }}
-      />
+    <Box flexShrink={1}>
+      <ScrollContent paddingBottom="s">
+        <Notice
+          tone="error"
+          title={t('backup.damaged.title')}
+          message={t('backup.damaged.message', { contents })}
+          action={{ label: t('backup.damaged.acknowledge'), onPress: acknowledgeDamage }}
+        />
+      </ScrollContent>
     </Box>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '../common/Card';
 import { LoadingState } from '../common/LoadingState';
 import { ModalLayer } from '../common/ModalLayer';
 import { Notice } from '../common/Notice';
+import { ProgressBar } from '../common/ProgressBar';
 import type { BackupTask } from './useBackupTask';
 
 interface TaskStatusProps {
@@ -29,13 +30,16 @@ export function TaskStatus({ task: { progress, error } }: TaskStatusProps): Reac
   if (!progress) {
     return null;
   }
+  const message = t(`backup.progress.${progress.taskName}`);
   return (
     <Portal>
       <ModalLayer alignItems="center" justifyContent="center" padding="xl">
         <Card width="100%" maxWidth={300} borderRadius="sheet" backgroundColor="surfaceModal">
-          <LoadingState message={t(`backup.progress.${progress.taskName}`)} />
-          {progress.share !== undefined && (
-            <Box width={`${progress.share * 100}%`} height={4} backgroundColor="accent" />
+          <LoadingState message={message} />
+          {progress.completedFraction !== undefined && (
+            <Box paddingHorizontal="xl" paddingBottom="xl">
+              <ProgressBar label={message} share={progress.completedFraction} />
+            </Box>
           )}
         </Card>
       </ModalLayer>

@@ -37,12 +37,14 @@ export function ZipBackupRow(): ReactElement {
     });
   }
 
-  async function prepareArchive(reportShare: (share: number) => void): Promise<void> {
+  async function prepareArchive(
+    reportProgress: (completedFraction: number) => void,
+  ): Promise<void> {
     const archive = await writeBackupArchive(
       services,
       repository.generationId,
       createSessionBackup(session),
-      reportShare,
+      reportProgress,
     );
     if (
       archive.unreadablePhotoCount === 0 ||

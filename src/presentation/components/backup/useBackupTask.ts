@@ -3,13 +3,13 @@ import { BackupError, type BackupFailure } from '../../../data/backup/backupErro
 
 type TaskName = 'backup' | 'open' | 'restore' | 'erase';
 
-export interface TaskProgress {
+interface TaskProgress {
   taskName: TaskName;
   /** 0–1, where it is known. */
-  share?: number;
+  completedFraction?: number;
 }
 
-export interface TaskError {
+interface TaskError {
   taskName: TaskName;
   failure: BackupFailure | 'unexpected';
 }
@@ -20,7 +20,7 @@ export interface BackupTask {
   /** Shows progress while `task` runs, and its error if it rejects. */
   runTask(
     taskName: TaskName,
-    task: (reportShare: (share: number) => void) => Promise<void>,
+    task: (reportProgress: (completedFraction: number) => void) => Promise<void>,
   ): Promise<void>;
 }
 
@@ -31,7 +31,7 @@ export function useBackupTask(): BackupTask {
     async runTask(taskName, task) {
       setState({ progress: { taskName } });
       try {
-        await task(share => setState({ progress: { taskName, share } }));
+        await task(completedFraction => setState({ progress: { taskName, completedFraction } }));
         setState({});
       } catch (error) {
         setState({
