@@ -1,7 +1,6 @@
 import { createMarkerColor, isGreyColor } from '../catalog/colorFamily';
-import { convertHexToLab } from '../color/lab';
-import { convertLabToLch } from '../color/lch';
 import { groupBy } from '../common/groupBy';
+import { selectEvenlySpaced } from '../common/selectEvenlySpaced';
 import type { ColorFamily } from '../entities/marker';
 import type { AiMarker, AiPayload } from './aiPayload';
 
@@ -11,13 +10,7 @@ const MAX_MARKER_COUNT = 80;
 const MAX_MARKER_COUNT_PER_FAMILY = 8;
 
 function getFamily({ hex }: AiMarker): ColorFamily {
-  return createMarkerColor(hex, isGreyColor(convertLabToLch(convertHexToLab(hex))), 'color').family;
-}
-
-function selectEvenlySpaced(markers: readonly AiMarker[]): AiMarker[] {
-  const length = Math.min(markers.length, MAX_MARKER_COUNT_PER_FAMILY);
-  const step = markers.length / length;
-  return Array.from({ length }, (_, index) => markers[Math.floor(index * step)]);
+  return createMarkerColor(hex, isGreyColor(hex), 'color').family;
 }
 
 /** Fits `payload` into the on-device model's token limit, with every colour family represented. */
@@ -26,5 +19,10 @@ export function shortlistMarkers(payload: AiPayload): AiPayload {
     return payload;
   }
   const markersByFamily = groupBy(payload.ownedMarkers, getFamily);
-  return { ...payload, ownedMarkers: [...markersByFamily.values()].flatMap(selectEvenlySpaced) };
+  return {
+    ...payload,
+    ownedMarkers: [...markersByFamily.values()].flatMap(markers =>
+      selectEvenlySpaced(markers, MAX_MARKER_COUNT_PER_FAMILY),
+    ),
+  };
 }

@@ -51,7 +51,8 @@ function getColorFamily(lch: Lch, isGrey: boolean, kind: MarkerKind): ColorFamil
 }
 
 /** Decides `isGrey` for colours that the catalog does not classify. */
-export function isGreyColor({ l, c }: Lch): boolean {
+export function isGreyColor(hex: string): boolean {
+  const { l, c } = convertLabToLch(convertHexToLab(hex));
   return c < (l >= 85 ? 4 : 8);
 }
 

@@ -1,5 +1,3 @@
-import { convertHexToLab } from '../color/lab';
-import { convertLabToLch } from '../color/lch';
 import { indexBy } from '../common/groupBy';
 import { normalizeText } from '../common/text';
 import type { Brand, Catalog } from '../entities/catalog';
@@ -10,7 +8,7 @@ import { createMarkerColor, isGreyColor } from './colorFamily';
 import { createCatalog } from './createCatalog';
 
 export function convertCustomMarker({ id, code, name, hex }: CustomMarker, brand: Brand): Marker {
-  const isGrey = isGreyColor(convertLabToLch(convertHexToLab(hex)));
+  const isGrey = isGreyColor(hex);
   return {
     id,
     inkId: id,

@@ -1,3 +1,4 @@
+import { selectEvenlySpaced } from '../common/selectEvenlySpaced';
 import type { Marker } from '../entities/marker';
 import { sortMarkers } from './sortMarkers';
 
@@ -14,10 +15,5 @@ export function selectSignatureMarkers(markers: readonly Marker[]): Marker[] {
 
 /** Returns up to `maxCount` markers, evenly spaced through `markers` in hue order. */
 export function selectSpectrumMarkers(markers: readonly Marker[], maxCount: number): Marker[] {
-  const sortedMarkers = sortMarkers(markers, 'hue');
-  const count = Math.min(maxCount, sortedMarkers.length);
-  return Array.from(
-    { length: count },
-    (_, index) => sortedMarkers[Math.floor((index * sortedMarkers.length) / count)],
-  );
+  return selectEvenlySpaced(sortMarkers(markers, 'hue'), maxCount);
 }
