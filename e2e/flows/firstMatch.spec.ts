@@ -1,16 +1,12 @@
 import { createFlatPng } from '../../test/support/images';
 import { expect, test } from '../support/fixtures';
+import { onboardWithOhuhuSet } from '../support/onboarding';
 
 test('a new user records a set, matches a photo and keeps the set after a restart', async ({
   app,
   page,
 }) => {
-  await app.openRoute(undefined, { hasSampleData: false });
-  await app.pressControl('Choose my markers');
-  await app.pressControl('Ohuhu');
-  await app.pressControl('120 Colors', 'switch');
-  await app.pressControl('Done · 120 owned');
-  await app.pressControl('Finish with 120 markers');
+  await onboardWithOhuhuSet(app);
 
   await app.pressControl('Match', 'tab');
   await app.chooseFile('Choose a photo', createFlatPng('#EE8A5E'));

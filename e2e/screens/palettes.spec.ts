@@ -97,3 +97,11 @@ test('palette import', async ({ app, page, t }) => {
   await app.pressControl(t('palettes.import.action'));
   await app.captureScreen('palettes-editor-not-owned');
 });
+
+test('deleted palette', async ({ app }) => {
+  await app.openRoute('PaletteEditor', {
+    params: { start: { kind: 'saved', paletteId: 'deleted' } },
+    hasSampleData: false,
+  });
+  await app.captureScreen('palettes-editor-missing');
+});

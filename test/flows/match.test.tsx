@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { convertHexToLinearRgb, convertLinearRgbToHex } from '../../src/domain/color/srgb';
 import { createFakeServices } from '../fakes/fakeServices';
 import { tapPhoto } from '../support/gestures';
-import { createFlatPng, createStripedPng } from '../support/images';
+import { applyWarmLight, createFlatPng, createStripedPng } from '../support/images';
 import { createOwnedMarker, getMarker, HONOLULU_120 } from '../support/markers';
 import { getButton, listLabels, pressButtons } from '../support/queries';
 import { renderApp } from '../support/renderApp';
@@ -18,11 +17,6 @@ async function openPhoto(png, options) {
   app.services.imagePicker.enqueueImage(png);
   await app.user.press(getButton('Choose a photo'));
   return app;
-}
-
-function applyWarmLight(hex) {
-  const { r, g, b } = convertHexToLinearRgb(hex);
-  return convertLinearRgbToHex({ r: r * 0.8, g: g * 0.5, b: b * 0.2 });
 }
 
 test('matches the colour at the tapped point', async () => {

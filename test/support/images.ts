@@ -1,4 +1,5 @@
 import { encode } from 'fast-png';
+import { convertHexToLinearRgb, convertLinearRgbToHex } from '../../src/domain/color/srgb';
 
 /** Encodes an 8-bit RGB PNG. `getHex(column, row)` returns each pixel as `#RRGGBB`. */
 export function createPng(width, height, getHex) {
@@ -20,4 +21,10 @@ export function createFlatPng(hex) {
 export function createStripedPng(hexes) {
   const size = 20 * hexes.length;
   return createPng(size, size, column => hexes[Math.floor(column / 20)]);
+}
+
+/** Returns `hex` as a camera records it under a warm lamp. */
+export function applyWarmLight(hex) {
+  const { r, g, b } = convertHexToLinearRgb(hex);
+  return convertLinearRgbToHex({ r: r * 0.8, g: g * 0.5, b: b * 0.2 });
 }
