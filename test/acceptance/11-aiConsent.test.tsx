@@ -19,7 +19,7 @@ async function openDisclosure() {
 test('shows the disclosure before it enables AI', async () => {
   const { services } = await openDisclosure();
 
-  expect(screen.getByRole('heading', { name: 'What leaves your phone' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'What leaves your device' })).toBeOnTheScreen();
   expect((await readUserData(services)).settings[0].aiEnabled).toBe(false);
 });
 

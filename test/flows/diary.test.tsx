@@ -4,14 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { formatLocalDate } from '../../src/domain/common/localDate';
 import { SNACKBAR_DURATION_MS } from '../../src/presentation/components/app/Snackbar';
 import { createDiaryEntry } from '../support/diary';
-import {
-  listFileNames,
-  openDiary,
-  openDiaryEntry,
-  pressButtons,
-  readDiaryEntries,
-} from '../support/diaryApp';
-import { getButton, listLabels } from '../support/queries';
+import { listFileNames, openDiary, openDiaryEntry, readDiaryEntries } from '../support/diaryApp';
+import { getButton, listLabels, pressButtons } from '../support/queries';
 import { advanceTime, TABLET_SIZE } from '../support/renderApp';
 
 function listImageUris() {

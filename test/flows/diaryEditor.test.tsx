@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import {
-  listFileNames,
-  openDiary,
-  openDiaryEntry,
-  pressButtons,
-  readDiaryEntries,
-} from '../support/diaryApp';
+import { listFileNames, openDiary, openDiaryEntry, readDiaryEntries } from '../support/diaryApp';
 import { createFlatPng } from '../support/images';
-import { getButton } from '../support/queries';
+import { getButton, pressButtons } from '../support/queries';
 import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 
 const B24 = 'copic-sketch:B24';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getFileName } from '../../src/data/files/paths';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createDiaryEntry, seedPhotos } from './diary';
-import { getButton } from './queries';
+import { pressButtons } from './queries';
 import { advanceTime, renderApp } from './renderApp';
 import { readUserData } from './storage';
 
@@ -25,14 +25,6 @@ export async function openDiaryEntry({ photoCount = 2, fields = {}, ...options }
   const { user } = await openDiary([entry], { services, ...options });
   await pressButtons(user, /^Lemons/);
   return { user, services, entry };
-}
-
-/** Presses each button in turn, and settles the promises that it starts. */
-export async function pressButtons(user, ...names) {
-  for (const name of names) {
-    await user.press(getButton(name));
-    await advanceTime(0);
-  }
 }
 
 export async function readDiaryEntries(services) {

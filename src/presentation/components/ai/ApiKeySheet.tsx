@@ -4,15 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { findApiKeyError, MAX_API_KEY_LENGTH } from '../../../domain/ai/apiKey';
 import type { AiProvider } from '../../../domain/entities/settings';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../store/contexts';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { Footer } from '../common/Footer';
 import { FormField } from '../common/FormField';
+import { FormSheet } from '../common/FormSheet';
 import { PrivacyNote } from '../common/PrivacyNote';
-import { ScrollContent } from '../common/ScrollContent';
-import { Sheet } from '../common/Sheet';
 import { PROVIDER_DETAILS } from './providers';
 
 interface ApiKeySheetProps {
@@ -36,7 +33,6 @@ export function ApiKeySheet({
 }: ApiKeySheetProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard, keychain } = useServices();
-  const confirmDiscard = useDiscardConfirmation();
   const form = useForm({ defaultValues: { apiKey: '' } });
   const { name, keyPageAddress } = PROVIDER_DETAILS[provider];
 
@@ -48,7 +44,7 @@ export function ApiKeySheet({
   async function pasteApiKey(): Promise<void> {
     const text = (await clipboard.readText().catch(() => '')).trim();
     if (text) {
-      form.setValue('apiKey', text, { shouldValidate: true });
+      form.setValue('apiKey', text, { shouldDirty: true, shouldValidate: true });
     } else {
       form.setError('apiKey', { message: t('ai.key.errors.emptyClipboard') });
     }
@@ -60,47 +56,41 @@ export function ApiKeySheet({
       .then(onSaved, () => form.setError('apiKey', { message: t('ai.key.errors.writeFailed') })),
   );
 
-  async function requestClose(): Promise<void> {
-    if (form.getValues('apiKey') === '' || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet title={t('ai.key.title', { provider: name })} onClose={requestClose}>
-      <ScrollContent paddingBottom="xs" gap="m">
-        <FormField
-          control={form.control}
-          name="apiKey"
-          rules={{ validate: validateApiKey }}
-          label={t('ai.key.label')}
-          hint={hasSavedKey ? t('ai.key.replaceHint') : t('ai.key.hint', { keyPageAddress })}
-          placeholder={hasSavedKey ? SAVED_KEY_PLACEHOLDER : undefined}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          importantForAutofill="no"
-          returnKeyType="done"
-          onSubmitEditing={() => saveApiKey()}
+    <FormSheet
+      title={t('ai.key.title', { provider: name })}
+      submitLabel={t('ai.key.save')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onSubmit={saveApiKey}
+      onClose={onClose}
+    >
+      <FormField
+        control={form.control}
+        name="apiKey"
+        rules={{ validate: validateApiKey }}
+        label={t('ai.key.label')}
+        hint={hasSavedKey ? t('ai.key.replaceHint') : t('ai.key.hint', { keyPageAddress })}
+        placeholder={hasSavedKey ? SAVED_KEY_PLACEHOLDER : undefined}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        importantForAutofill="no"
+        returnKeyType="done"
+        onSubmitEditing={() => saveApiKey()}
+      />
+      <ButtonRow>
+        <Button
+          flex={1}
+          variant="secondary"
+          isCompact
+          icon={ClipboardPaste}
+          label={t('common.paste')}
+          onPress={pasteApiKey}
         />
-        <ButtonRow>
-          <Button
-            flex={1}
-            variant="secondary"
-            isCompact
-            icon={ClipboardPaste}
-            label={t('common.paste')}
-            onPress={pasteApiKey}
-          />
-          {children}
-        </ButtonRow>
-        <PrivacyNote message={t('ai.key.privacy')} />
-      </ScrollContent>
-      <Footer>
-        <Button flex={1} variant="secondary" label={t('common.cancel')} onPress={requestClose} />
-        <Button flex={2} label={t('ai.key.save')} onPress={saveApiKey} />
-      </Footer>
-    </Sheet>
+        {children}
+      </ButtonRow>
+      <PrivacyNote message={t('ai.key.privacy')} />
+    </FormSheet>
   );
 }

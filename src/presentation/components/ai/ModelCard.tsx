@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../theme/theme';
 import { Box } from '../common/Box';
 import { Button } from '../common/Button';
@@ -27,13 +28,15 @@ export function ModelCard({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isBusy = status === 'checking' || status === 'downloading';
+  const statusText = t(`ai.model.statuses.${status}`);
+  useAnnouncement(statusText);
   return (
     <Card padding="m" gap="m">
-      <Box accessible aria-live="polite" flexDirection="row" alignItems="center" gap="m">
+      <Box accessible flexDirection="row" alignItems="center" gap="m">
         <Icon icon={status === 'available' ? CircleCheck : Cpu} color="accentText" />
         <Box flex={1}>
           <Text>{t('ai.model.title')}</Text>
-          <Text variant="caption">{t(`ai.model.statuses.${status}`)}</Text>
+          <Text variant="caption">{statusText}</Text>
         </Box>
         {isBusy && <ActivityIndicator color={colors.accent} />}
       </Box>

@@ -38,15 +38,11 @@ export function DiaryList({ selectedEntryId, onSelect }: DiaryListProps): ReactE
       })),
     [entries, formatMonthAndYear],
   );
-  const newEntryButton = (
-    <Button
-      flex={1}
-      icon={Plus}
-      isCompact={entries.length > 0}
-      label={t('diary.newEntry')}
-      onPress={() => navigation.navigate('DiaryEditor')}
-    />
-  );
+  const newEntryProps = {
+    icon: Plus,
+    label: t('diary.newEntry'),
+    onPress: () => navigation.navigate('DiaryEditor'),
+  };
 
   if (entries.length === 0) {
     return (
@@ -56,7 +52,7 @@ export function DiaryList({ selectedEntryId, onSelect }: DiaryListProps): ReactE
           message={t('diary.empty.message')}
           illustration={<DiaryIllustration />}
         >
-          {newEntryButton}
+          <Button {...newEntryProps} />
         </EmptyState>
         <PrivacyNote message={t('diary.photos.privacy')} />
       </ScrollContent>
@@ -75,7 +71,7 @@ export function DiaryList({ selectedEntryId, onSelect }: DiaryListProps): ReactE
           label={t('diary.statistics.title')}
           onPress={() => navigation.navigate('DiaryStatistics')}
         />
-        {newEntryButton}
+        <Button flex={1} isCompact {...newEntryProps} />
       </ButtonRow>
     </Box>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DiaryFormValues } from '../../../domain/diary/diaryForm';
 import { MAX_DIARY_PHOTO_COUNT } from '../../../domain/entities/limits';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Box } from '../common/Box';
 import { Text } from '../common/Text';
 import { AddPhotoTile } from './AddPhotoTile';
@@ -26,6 +27,8 @@ export function DiaryPhotosField({
   const { field } = useController({ control, name: 'photoNames' });
   const photoNames = field.value;
   const isAtLimit = photoNames.length >= MAX_DIARY_PHOTO_COUNT;
+  const limitText = t('diary.photos.limit', { limit: MAX_DIARY_PHOTO_COUNT });
+  useAnnouncement(isAtLimit ? limitText : undefined);
 
   function listOtherPhotos(photoName: string): string[] {
     return photoNames.filter(otherName => otherName !== photoName);
@@ -49,10 +52,8 @@ export function DiaryPhotosField({
         {!isAtLimit && <AddPhotoTile minSize={TILE_SIZE} isBusy={isBusy} onSelect={onAddPhoto} />}
       </Box>
       <Box flexDirection="row" gap="m">
-        <Text aria-live="polite" variant="caption" flex={1}>
-          {isAtLimit
-            ? t('diary.photos.limit', { limit: MAX_DIARY_PHOTO_COUNT })
-            : t('diary.photos.privacy')}
+        <Text variant="caption" flex={1}>
+          {isAtLimit ? limitText : t('diary.photos.privacy')}
         </Text>
         <Text variant="caption">
           {photoNames.length}/{MAX_DIARY_PHOTO_COUNT}

@@ -47,14 +47,16 @@ export function MatchWorkspace(): ReactElement {
   return (
     <TabScreen title={t('app.tabs.match')} actions={actions}>
       <Box flex={1}>
-        {photo ? (
-          <PhotoMatcher key={photoNumber} photo={photo} />
-        ) : (
-          <MatchIntro
-            onPickPhoto={loadPhoto}
-            onOpenExample={() => openPhoto(examplePhoto.uri, decodePhoto).then(showPhoto)}
-          />
-        )}
+        <Box flex={1} collapsable={false} aria-hidden={isBusy}>
+          {photo ? (
+            <PhotoMatcher key={photoNumber} photo={photo} />
+          ) : (
+            <MatchIntro
+              onPickPhoto={loadPhoto}
+              onOpenExample={() => openPhoto(examplePhoto.uri, decodePhoto).then(showPhoto)}
+            />
+          )}
+        </Box>
         {isBusy && (
           <Box backgroundColor="background" style={StyleSheet.absoluteFill}>
             <LoadingState message={t('photos.reading')} />

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { VisionMode } from '../../../domain/color/vision';
 import type { Palette } from '../../../domain/entities/palette';
 import { useCatalog } from '../../hooks/useCollection';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { AiSuggestionChip } from '../ai/AiSuggestionChip';
 import { AiSuggestionSheet } from '../ai/AiSuggestionSheet';
 import { useAiSuggestion } from '../ai/useAiSuggestion';
@@ -44,8 +43,7 @@ export function PaletteEditor({ palette }: PaletteEditorProps): ReactElement {
   const { renamePalette } = usePaletteActions();
   const [visionMode, setVisionMode] = useState<VisionMode>('normal');
   const [nameAction, setNameAction] = useState<'save' | 'rename'>();
-  const isTablet = useIsTablet();
-  const hasSidePanel = useIsLandscape() && !isTablet;
+  const hasSidePanel = useIsPhoneLandscape();
 
   const actions = (
     <>

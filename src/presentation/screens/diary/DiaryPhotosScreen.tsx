@@ -10,6 +10,7 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { Text } from '../../components/common/Text';
 import { FullScreenPhoto } from '../../components/diary/FullScreenPhoto';
 import { OverlayButton } from '../../components/photos/OverlayButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { COMPACT_FONT_SCALE } from '../../theme/theme';
 
@@ -19,6 +20,7 @@ export function DiaryPhotosScreen({ navigation, route }: ScreenProps<'DiaryPhoto
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
   const lastIndex = photoNames.length - 1;
   const label = t('diary.photos.position', { number: photoIndex + 1, total: photoNames.length });
+  useAnnouncement(label);
 
   function changePhoto(indexOffset: number): void {
     setPhotoIndex(clamp(photoIndex + indexOffset, 0, lastIndex));
@@ -54,12 +56,7 @@ export function DiaryPhotosScreen({ navigation, route }: ScreenProps<'DiaryPhoto
               isDisabled={photoIndex === 0}
               onPress={() => changePhoto(-1)}
             />
-            <Text
-              aria-live="polite"
-              variant="label"
-              color="onOverlay"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
+            <Text variant="label" color="onOverlay" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {label}
             </Text>
             <IconButton

@@ -6,7 +6,7 @@ export const ai = {
     onHint: 'Ask for one in the palette editor',
   },
   disclosure: {
-    title: 'What leaves your phone',
+    title: 'What leaves your device',
     message: 'Only when you ask for a suggestion, and only to the provider you choose.',
     ageLimit: 'You must be 18 or older to use these AI services.',
     onDevice:
