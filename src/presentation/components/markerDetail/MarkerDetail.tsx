@@ -29,7 +29,11 @@ export function MarkerDetail({ markerId, onOpenMarker }: MarkerDetailProps): Rea
   return (
     <ScreenFrame hasTopInset={false}>
       <Box flex={1} flexDirection={isRow ? 'row' : 'column'}>
-        <Box width={isRow ? '38%' : '100%'}>
+        <Box
+          width={isRow ? '38%' : '100%'}
+          justifyContent="space-between"
+          style={{ backgroundColor: marker.hex }}
+        >
           <MarkerHeaderBar marker={marker} hasTitle={isCodeHidden && !isRow} />
           {isRow && <MarkerSummary marker={marker} />}
         </Box>

@@ -31,7 +31,7 @@ export function MarkerSummary({ marker }: MarkerSummaryProps): ReactElement {
     marker.isMeasured && t('markers.measured'),
   );
   return (
-    <Swatch color={marker} hasOutline={false} flexGrow={1} justifyContent="flex-end">
+    <Swatch color={marker} hasOutline={false}>
       <Box
         width="100%"
         maxWidth={MAX_CONTENT_WIDTH}
