@@ -3,17 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { getInksByBrandId } from '../../../domain/catalog/brandInks';
 import type { Brand } from '../../../domain/entities/catalog';
 import { suggestPurchases } from '../../../domain/shopping/buyNext';
-import { preferOwnedSeries } from '../../../domain/shopping/ownedBrands';
 import { useCatalog, useCollection } from '../../hooks/useCollection';
 import { useSteppedResult } from '../../hooks/useSteppedResult';
-import { useOpenMarker } from '../../navigation/useAppNavigation';
 import { EmptyState } from '../common/EmptyState';
 import { LoadingState } from '../common/LoadingState';
-import { RowGroup } from '../common/RowGroup';
 import { Text } from '../common/Text';
-import { MarkerRow } from '../markers/MarkerRow';
-import { describeSuggestion } from './shoppingText';
-import { WishlistButton } from './WishlistButton';
+import { SuggestionCard } from './SuggestionCard';
 
 interface SuggestionListProps {
   brand: Brand;
@@ -21,7 +16,6 @@ interface SuggestionListProps {
 
 export function SuggestionList({ brand }: SuggestionListProps): ReactElement {
   const { t } = useTranslation();
-  const openMarker = useOpenMarker();
   const catalog = useCatalog();
   const collection = useCollection();
   const createSteps = useCallback(
@@ -44,21 +38,9 @@ export function SuggestionList({ brand }: SuggestionListProps): ReactElement {
   return (
     <>
       <Text variant="caption">{t('shopping.buyNext.hint')}</Text>
-      <RowGroup>
-        {suggestions.map(suggestion => {
-          const marker = preferOwnedSeries(catalog, collection, suggestion.marker);
-          return (
-            <MarkerRow
-              key={marker.id}
-              marker={marker}
-              note={describeSuggestion(t, suggestion)}
-              hasOwnedLabel
-              trailing={<WishlistButton marker={marker} />}
-              onPress={openMarker}
-            />
-          );
-        })}
-      </RowGroup>
+      {suggestions.map((suggestion, index) => (
+        <SuggestionCard key={suggestion.marker.id} suggestion={suggestion} rank={index + 1} />
+      ))}
     </>
   );
 }

@@ -1,7 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { Marker } from '../../../domain/entities/marker';
-import { getMatchQuality } from '../../../domain/matching/matchQuality';
-import type { PurchaseSuggestion } from '../../../domain/shopping/buyNext';
 import type { Refill } from '../../../domain/shopping/refills';
 import { formatBrandAndSeries } from '../markers/markerText';
 import type { ShoppingList } from './useShoppingList';
@@ -9,17 +7,6 @@ import type { ShoppingList } from './useShoppingList';
 /** "Copic Sketch RV29 Crimson". */
 export function formatFullName(marker: Marker): string {
   return `${formatBrandAndSeries(marker)} ${marker.code} ${marker.name}`.trim();
-}
-
-/** Explains in one or two sentences why a marker is suggested. */
-export function describeSuggestion(t: TFunction, suggestion: PurchaseSuggestion): string {
-  const { nearestMatch, improvedInkCount } = suggestion;
-  const nearestSentence = t(`shopping.buyNext.nearest.${getMatchQuality(nearestMatch.deltaE)}`, {
-    marker: `${nearestMatch.marker.brandName} ${nearestMatch.marker.code}`,
-  });
-  return improvedInkCount > 0
-    ? `${t('shopping.buyNext.improves', { count: improvedInkCount })} ${nearestSentence}`
-    : nearestSentence;
 }
 
 function formatRefill(t: TFunction, { marker, inkLevel, refillNote }: Refill): string {

@@ -48,6 +48,7 @@ export const shopping: typeof english = {
       title: 'Du hast jede Farbe von {{brand}}',
       message: 'Wähle oben eine andere Marke, um zu sehen, was sie ergänzt.',
     },
+    rank: 'Tipp {{rank}}',
   },
   sets: {
     verdicts: {

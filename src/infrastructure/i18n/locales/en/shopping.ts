@@ -45,6 +45,7 @@ export const shopping = {
       title: 'You have every {{brand}} colour',
       message: 'Choose another brand above to see what it would add.',
     },
+    rank: 'Pick {{rank}}',
   },
   sets: {
     verdicts: {

@@ -47,6 +47,7 @@ export const shopping: typeof english = {
       title: 'Tienes todos los colores de {{brand}}',
       message: 'Elige arriba otra marca para ver qué aportaría.',
     },
+    rank: 'Opción {{rank}}',
   },
   sets: {
     verdicts: {

@@ -48,6 +48,7 @@ export const shopping: typeof english = {
       title: 'Vous avez toutes les couleurs {{brand}}',
       message: 'Choisissez une autre marque ci-dessus pour voir ce qu’elle apporterait.',
     },
+    rank: 'Choix {{rank}}',
   },
   sets: {
     verdicts: {

@@ -47,6 +47,7 @@ export const shopping: typeof english = {
       title: 'Hai tutti i colori {{brand}}',
       message: 'Scegli un’altra marca qui sopra per vedere cosa aggiungerebbe.',
     },
+    rank: 'Scelta {{rank}}',
   },
   sets: {
     verdicts: {

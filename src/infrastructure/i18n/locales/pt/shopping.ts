@@ -47,6 +47,7 @@ export const shopping: typeof english = {
       title: 'Você tem todas as cores {{brand}}',
       message: 'Escolha outra marca acima para ver o que ela acrescentaria.',
     },
+    rank: 'Opção {{rank}}',
   },
   sets: {
     verdicts: {
