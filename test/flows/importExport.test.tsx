@@ -48,11 +48,19 @@ describe('importing', () => {
     expect(screen.getByText('Changes to: Dried out')).toBeOnTheScreen();
   });
 
+  test('reports a change to an owned marker as an update', async () => {
+    const { user } = await pickImportFile('Ciao: B24 (dry)', OWNED_B24);
+
+    await user.press(getButton('Update 1 marker'));
+
+    expect(screen.getByText('1 marker updated')).toBeOnTheScreen();
+  });
+
   test('is undone as a whole', async () => {
     const text = 'Ciao: B24 (dry), E00\nCustom: Acme, A1, #112233';
     const { user, services } = await pickImportFile(text, OWNED_B24);
 
-    await user.press(getButton('Import 3 markers'));
+    await user.press(getButton('Add 2, update 1'));
     await user.press(getButton('Undo'));
 
     expect(await readUserData(services)).toMatchObject({

@@ -26,10 +26,25 @@ export function ImportFooter({
   const { showUndo } = useSnackbar();
   const ownedMarkers = useRecords('ownedMarkers');
   const { entries, rejectedRows } = collectionImport;
-  const changeCount = useMemo(
-    () => entries.filter(entry => getEntryStatus(ownedMarkers, entry) !== 'unchanged').length,
+  const [newCount, updatedCount] = useMemo(
+    () =>
+      ['new', 'updated'].map(
+        status => entries.filter(entry => getEntryStatus(ownedMarkers, entry) === status).length,
+      ),
     [entries, ownedMarkers],
   );
+
+  function getConfirmLabel(): string {
+    if (newCount > 0 && updatedCount > 0) {
+      return t('importExport.preview.confirmBoth', { newCount, updatedCount });
+    }
+    if (updatedCount > 0) {
+      return t('importExport.preview.confirmUpdate', { count: updatedCount });
+    }
+    return newCount > 0
+      ? t('importExport.preview.confirm', { count: newCount })
+      : t('importExport.preview.noChanges');
+  }
 
   function applyImport(): void {
     const addedAt = services.clock.getCurrentDate().toISOString();
@@ -39,7 +54,8 @@ export function ImportFooter({
       stores.ownedMarkers.applyChanges({ saved: records.ownedMarkers }),
     ]);
     const message = joinDetails(
-      t('importExport.preview.imported', { count: changeCount }),
+      newCount > 0 && t('importExport.preview.imported', { count: newCount }),
+      updatedCount > 0 && t('importExport.preview.updated', { count: updatedCount }),
       rejectedRows.length > 0 &&
         t('importExport.preview.rejectedCount', { count: rejectedRows.length }),
     );
@@ -52,12 +68,8 @@ export function ImportFooter({
       <Button flex={1} variant="secondary" label={t('common.cancel')} onPress={onClose} />
       <Button
         flex={2}
-        label={
-          changeCount > 0
-            ? t('importExport.preview.confirm', { count: changeCount })
-            : t('importExport.preview.noChanges')
-        }
-        isDisabled={changeCount === 0}
+        label={getConfirmLabel()}
+        isDisabled={newCount + updatedCount === 0}
         isBusy={isParsing}
         onPress={applyImport}
       />

@@ -62,6 +62,11 @@ export const importExport: typeof english = {
     imported_other: '{{count}} Marker importiert',
     rejectedCount_one: '{{count}} Zeile abgelehnt',
     rejectedCount_other: '{{count}} Zeilen abgelehnt',
+    confirmBoth: '{{newCount}} hinzufügen, {{updatedCount}} ändern',
+    confirmUpdate_one: '{{count}} Marker ändern',
+    confirmUpdate_other: '{{count}} Marker ändern',
+    updated_one: '{{count}} Marker geändert',
+    updated_other: '{{count}} Marker geändert',
   },
   choices: {
     choose: 'Wählen',

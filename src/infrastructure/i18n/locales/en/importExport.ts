@@ -58,6 +58,11 @@ export const importExport = {
     imported_other: '{{count}} markers imported',
     rejectedCount_one: '{{count}} row rejected',
     rejectedCount_other: '{{count}} rows rejected',
+    confirmBoth: 'Add {{newCount}}, update {{updatedCount}}',
+    confirmUpdate_one: 'Update {{count}} marker',
+    confirmUpdate_other: 'Update {{count}} markers',
+    updated_one: '{{count}} marker updated',
+    updated_other: '{{count}} markers updated',
   },
   choices: {
     choose: 'Choose',

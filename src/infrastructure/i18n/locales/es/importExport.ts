@@ -61,6 +61,11 @@ export const importExport: typeof english = {
     imported_other: '{{count}} rotuladores importados',
     rejectedCount_one: '{{count}} fila rechazada',
     rejectedCount_other: '{{count}} filas rechazadas',
+    confirmBoth: 'Añadir {{newCount}}, actualizar {{updatedCount}}',
+    confirmUpdate_one: 'Actualizar {{count}} rotulador',
+    confirmUpdate_other: 'Actualizar {{count}} rotuladores',
+    updated_one: '{{count}} rotulador actualizado',
+    updated_other: '{{count}} rotuladores actualizados',
   },
   choices: {
     choose: 'Elegir',

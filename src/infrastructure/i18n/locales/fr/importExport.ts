@@ -62,6 +62,11 @@ export const importExport: typeof english = {
     imported_other: '{{count}} marqueurs importés',
     rejectedCount_one: '{{count}} ligne rejetée',
     rejectedCount_other: '{{count}} lignes rejetées',
+    confirmBoth: 'En ajouter {{newCount}}, en modifier {{updatedCount}}',
+    confirmUpdate_one: 'Modifier {{count}} marqueur',
+    confirmUpdate_other: 'Modifier {{count}} marqueurs',
+    updated_one: '{{count}} marqueur modifié',
+    updated_other: '{{count}} marqueurs modifiés',
   },
   choices: {
     choose: 'Choisir',

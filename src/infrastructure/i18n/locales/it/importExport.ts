@@ -62,6 +62,11 @@ export const importExport: typeof english = {
     imported_other: '{{count}} pennarelli importati',
     rejectedCount_one: '{{count}} riga scartata',
     rejectedCount_other: '{{count}} righe scartate',
+    confirmBoth: 'Aggiungi {{newCount}}, aggiorna {{updatedCount}}',
+    confirmUpdate_one: 'Aggiorna {{count}} pennarello',
+    confirmUpdate_other: 'Aggiorna {{count}} pennarelli',
+    updated_one: '{{count}} pennarello aggiornato',
+    updated_other: '{{count}} pennarelli aggiornati',
   },
   choices: {
     choose: 'Scegli',

@@ -62,6 +62,11 @@ export const importExport: typeof english = {
     imported_other: '{{count}} marcadores importados',
     rejectedCount_one: '{{count}} linha rejeitada',
     rejectedCount_other: '{{count}} linhas rejeitadas',
+    confirmBoth: 'Adicionar {{newCount}}, atualizar {{updatedCount}}',
+    confirmUpdate_one: 'Atualizar {{count}} marcador',
+    confirmUpdate_other: 'Atualizar {{count}} marcadores',
+    updated_one: '{{count}} marcador atualizado',
+    updated_other: '{{count}} marcadores atualizados',
   },
   choices: {
     choose: 'Escolher',
