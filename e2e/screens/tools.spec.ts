@@ -12,3 +12,23 @@ test('blends without markers', async ({ app }) => {
   await app.openRoute('Blends', { hasSampleData: false });
   await app.captureScreen('tools-blends-empty');
 });
+
+test('each tool, opened from the list', async ({ app, page, t }) => {
+  async function openTool(toolName) {
+    await app.openRoute('Tools');
+    await app.pressControl(t(`tools.items.${toolName}.title`));
+  }
+
+  await openTool('Translator');
+  await app.pressControl(t('translator.intro.tryExample'));
+  await app.captureScreen('tools-translator');
+  await openTool('BuyCheck');
+  await page.getByRole('searchbox').fill('R156');
+  await app.captureScreen('tools-buy-check');
+  await openTool('ShoppingList');
+  await app.captureScreen('tools-shopping-list');
+  await app.pressControl(t('shopping.views.sets'), 'radio');
+  await app.captureScreen('tools-shopping-sets');
+  await openTool('ImportExport');
+  await app.captureScreen('tools-import-export');
+});

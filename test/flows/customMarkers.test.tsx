@@ -52,6 +52,17 @@ describe('a new custom marker', () => {
     expect(customMarkers).toEqual([{ ...ROSE, id: ownedMarkers[0].markerId }]);
   });
 
+  test('is stored once when Save is pressed twice', async () => {
+    const { services } = await openNewMarker();
+    await fillFields(ROSE_FIELDS);
+
+    fireEvent.press(getButton('Save'));
+    fireEvent.press(getButton('Save'));
+    await advanceTime(0);
+
+    expect((await readUserData(services)).customMarkers).toHaveLength(1);
+  });
+
   test('is previewed while its colour is typed', async () => {
     await openNewMarker();
 

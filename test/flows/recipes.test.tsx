@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFlatPng } from '../support/images';
 import { getButton, listLabels } from '../support/queries';
 import { createRecipe } from '../support/recipes';
@@ -120,6 +120,16 @@ test('deletes the file of a removed photo', async () => {
   await saveRecipe(app);
 
   expect(app.services.fileSystem.listFilePaths()).toEqual([]);
+});
+
+test('closes only the editor when Save is pressed twice', async () => {
+  await openEditor();
+
+  fireEvent.press(getButton('Save'));
+  fireEvent.press(getButton('Save'));
+  await advanceTime(0);
+
+  expect(getButton('Delete recipe')).toBeOnTheScreen();
 });
 
 test('asks before discarding edits', async () => {

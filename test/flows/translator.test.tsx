@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { catalog, HONOLULU_120 } from '../support/markers';
-import { getButton, listLabels } from '../support/queries';
-import { renderApp } from '../support/renderApp';
+import { LONG_TEXT_DEBOUNCE_MS } from '../../src/presentation/components/translator/useRecipeSource';
+import { catalog, getMarker, HONOLULU_120 } from '../support/markers';
+import { getButton, listLabels, pressButtons } from '../support/queries';
+import { advanceTime, renderApp, TABLET_SIZE } from '../support/renderApp';
 import { readUserData } from '../support/storage';
 
 function openTranslator(ownedMarkerIds = HONOLULU_120.markerIds) {
@@ -161,4 +162,82 @@ test('offers to add markers to an empty collection', async () => {
   await openTranslator([]);
 
   expect(getButton('Add markers')).toBeOnTheScreen();
+});
+
+test('labels a marker whose colour was measured', async () => {
+  const { id, inkId, hex } = getMarker('ohuhu-honolulu:YR04');
+  const { user } = await renderApp({
+    initialRoute: 'Translator',
+    ownedMarkerIds: [id],
+    userData: { measuredColors: [{ inkId, hex, measuredAt: '2027-01-02T00:00:00.000Z' }] },
+  });
+
+  await user.paste(screen.getByLabelText('Recipe text'), 'Copic E11');
+
+  expect(screen.getByText('Ohuhu · Measured')).toBeOnTheScreen();
+});
+
+describe('a long text that replaces a short one', () => {
+  async function pasteLongText() {
+    const { user } = await translateText('Copic E11');
+    await user.press(getButton('Edit the recipe text'));
+    await user.paste(
+      screen.getByLabelText('Recipe text'),
+      `${'Blend it well. '.repeat(200)}Copic E13`,
+    );
+  }
+
+  test('shows progress', async () => {
+    await pasteLongText();
+
+    expect(screen.getByText('Reading the recipe…')).toBeOnTheScreen();
+  });
+
+  test('is translated after the debounce interval', async () => {
+    await pasteLongText();
+
+    await advanceTime(LONG_TEXT_DEBOUNCE_MS);
+
+    expect(listSteps()).toEqual([expect.stringMatching(/^E13: /)]);
+  });
+});
+
+describe('leaving the translator', () => {
+  test('asks before discarding typed codes', async () => {
+    const { user } = await translateText('E11, E13');
+
+    await user.press(getButton('Back'));
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('does not ask once the translation is saved', async () => {
+    const { user } = await translateText('Skin: E11, E13');
+
+    await pressButtons(user, 'Save as recipe', 'Save', 'Back');
+
+    expect(screen.getByRole('tab', { name: 'Tools' })).toBeOnTheScreen();
+  });
+
+  test('does not ask about the unchanged example', async () => {
+    const { user } = await openTranslator();
+
+    await pressButtons(user, 'Try an example', 'Back');
+
+    expect(screen.getByRole('tab', { name: 'Tools' })).toBeOnTheScreen();
+  });
+
+  test('for another tool on a tablet keeps the text', async () => {
+    const { user } = await renderApp({
+      initialRoute: 'Tools',
+      ownedMarkerIds: ['ohuhu-honolulu:YR04'],
+      windowSize: TABLET_SIZE,
+    });
+    await user.press(getButton(/^Recipe translator/));
+    await user.paste(screen.getByLabelText('Recipe text'), 'Copic E11');
+
+    await pressButtons(user, /^Buy check/, /^Recipe translator/);
+
+    expect(listSteps()).toEqual([expect.stringMatching(/^E11: /)]);
+  });
 });

@@ -24,7 +24,10 @@ export function MatchedStepRow({ step, isNarrow, onPress }: MatchedStepRowProps)
   const { t } = useTranslation();
   const { formatDeltaE } = useFormatters();
   const { source, marker, deltaE, warning } = step;
-  const inkStatus = useInkLevel(marker.inkId) === 'low' && t('markers.inkLevel.low');
+  const status = joinDetails(
+    useInkLevel(marker.inkId) === 'low' && t('markers.inkLevel.low'),
+    marker.isMeasured && t('markers.measured'),
+  );
   const quality =
     deltaE !== undefined &&
     `${t(`markers.quality.${getMatchQuality(deltaE)}`)}, ${formatDeltaE(deltaE)}`;
@@ -39,7 +42,7 @@ export function MatchedStepRow({ step, isNarrow, onPress }: MatchedStepRowProps)
 
   return (
     <Touchable
-      aria-label={`${source.code}: ${describeMarker(t, marker, inkStatus, quality, warningText)}`}
+      aria-label={`${source.code}: ${describeMarker(t, marker, status, quality, warningText)}`}
       onPress={() => onPress()}
       paddingHorizontal="m"
       paddingVertical="s"
@@ -58,7 +61,7 @@ export function MatchedStepRow({ step, isNarrow, onPress }: MatchedStepRowProps)
           >
             <Box flexGrow={1} flexShrink={1}>
               {!isNarrow && name}
-              <Text variant="caption">{joinDetails(marker.brandName, inkStatus)}</Text>
+              <Text variant="caption">{joinDetails(marker.brandName, status)}</Text>
             </Box>
             {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
           </Box>

@@ -21,7 +21,7 @@ export function RecipeTextCard({ source }: RecipeTextCardProps): ReactElement {
   const { t } = useTranslation();
   const { showUndo } = useSnackbar();
   const [isEditing, setIsEditing] = useState(false);
-  const { text, setText, parsedRecipe } = source;
+  const { text, editText, parsedRecipe } = source;
   const hasText = text !== '';
 
   function clearText(): void {
@@ -48,7 +48,7 @@ export function RecipeTextCard({ source }: RecipeTextCardProps): ReactElement {
           aria-label={t('translator.input.label')}
           placeholder={t('translator.input.placeholder')}
           value={text}
-          onChangeText={setText}
+          onChangeText={editText}
           onFocus={() => setIsEditing(true)}
           onBlur={() => setIsEditing(false)}
           autoFocus={isEditing}

@@ -9,17 +9,17 @@ import { EmptyState } from '../common/EmptyState';
 import { TranslatorIllustration } from './TranslatorIllustration';
 
 interface TranslatorIntroProps {
-  onChangeText: (text: string) => void;
+  onLoadText: (text: string) => void;
 }
 
-export function TranslatorIntro({ onChangeText }: TranslatorIntroProps): ReactElement {
+export function TranslatorIntro({ onLoadText }: TranslatorIntroProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const { showMessage } = useSnackbar();
 
   function submitText(text: string): void {
     Keyboard.dismiss();
-    onChangeText(text);
+    onLoadText(text);
   }
 
   async function pasteText(): Promise<void> {

@@ -36,7 +36,7 @@ export function TranslatorStatus({ source, translation }: TranslatorStatusProps)
     );
   }
   if (source.text.trim() === '') {
-    return <TranslatorIntro onChangeText={source.setText} />;
+    return <TranslatorIntro onLoadText={source.loadText} />;
   }
   if (source.isParsing && source.parsedRecipe.normalizedText === '') {
     return <LoadingState message={t('translator.reading')} />;

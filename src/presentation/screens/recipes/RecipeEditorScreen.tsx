@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_LONG_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../domain/entities/limits';
@@ -27,8 +27,6 @@ export function RecipeEditorScreen({
   const { showMessage } = useSnackbar();
   const recipeStore = useRecordStore('recipes');
   const storedRecipe = useRecord('recipes', route.params?.recipeId);
-  // A fixed id makes a second press of Save overwrite the first record.
-  const [recipeId] = useState(() => storedRecipe?.id ?? idGenerator.generateId());
   const draftPhotos = useDraftPhotos();
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
@@ -37,13 +35,13 @@ export function RecipeEditorScreen({
   const markersField = useController({ control, name: 'markerIds' }).field;
   const photoField = useController({ control, name: 'photoName' }).field;
   const brandField = useController({ control, name: 'sourceBrandId' }).field;
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const { isDirty, isSubmitting } = formState;
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
   const saveRecipe = handleSubmit(values => {
+    const id = storedRecipe?.id ?? idGenerator.generateId();
     const updatedAt = clock.getCurrentDate().toISOString();
-    recipeStore
-      .saveRecord({ ...convertFormValues(values), id: recipeId, updatedAt })
-      .releasePhotos();
+    recipeStore.saveRecord({ ...convertFormValues(values), id, updatedAt }).releasePhotos();
     disableDiscardGuard();
     navigation.goBack();
     showMessage(t('recipes.saved'));
@@ -92,7 +90,7 @@ export function RecipeEditorScreen({
         <Button
           flex={2}
           label={t('common.save')}
-          isDisabled={draftPhotos.isBusy}
+          isDisabled={draftPhotos.isBusy || isSubmitting}
           onPress={saveRecipe}
         />
       </Footer>

@@ -14,7 +14,9 @@ import { TranslatorChips } from '../../components/translator/TranslatorChips';
 import { TranslatorStatus } from '../../components/translator/TranslatorStatus';
 import { useRecipeSource } from '../../components/translator/useRecipeSource';
 import { useRecipeTranslation } from '../../components/translator/useRecipeTranslation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { useRecords } from '../../hooks/useRecords';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function TranslatorScreen(): ReactElement {
@@ -24,6 +26,11 @@ export function TranslatorScreen(): ReactElement {
   const source = useRecipeSource();
   const translation = useRecipeTranslation(source.parsedRecipe.groups);
   const markerIds = listTranslatedMarkerIds(translation.groups);
+  const hasEdits = markerIds.length > 0 && (source.isEdited || translation.hasReplacements);
+  const isSaved = [...useRecords('recipes').values()].some(
+    recipe => recipe.markerIds.join() === markerIds.join(),
+  );
+  useDiscardGuard(hasEdits && !isSaved);
 
   function openRecipeEditor(): void {
     navigation.navigate('RecipeEditor', {

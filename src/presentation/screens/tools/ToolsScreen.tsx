@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { Activity, type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SplitView } from '../../components/common/SplitView';
 import { TabScreen } from '../../components/common/TabScreen';
@@ -29,18 +29,28 @@ export function ToolsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
   const [selectedToolName, setSelectedToolName] = useState<ToolName>('ColorMap');
-  const PaneScreen = PANE_SCREENS[selectedToolName];
+  const [openedToolNames, setOpenedToolNames] = useState(new Set<string>([selectedToolName]));
 
   function openTool(toolName: ToolName): void {
     if (isTablet && toolName in PANE_SCREENS) {
       setSelectedToolName(toolName);
+      setOpenedToolNames(new Set(openedToolNames).add(toolName));
     } else {
       navigation.navigate(toolName);
     }
   }
 
+  // A tool is hidden rather than unmounted, so that it keeps its typed text and choices.
+  const panes = Object.entries(PANE_SCREENS)
+    .filter(([toolName]) => openedToolNames.has(toolName))
+    .map(([toolName, PaneScreen]) => (
+      <Activity key={toolName} mode={toolName === selectedToolName ? 'visible' : 'hidden'}>
+        <PaneScreen />
+      </Activity>
+    ));
+
   return (
-    <SplitView detail={PaneScreen && <PaneScreen />}>
+    <SplitView detail={panes}>
       <TabScreen title={t('app.tabs.tools')}>
         <ToolList selectedToolName={isTablet ? selectedToolName : undefined} onSelect={openTool} />
       </TabScreen>
