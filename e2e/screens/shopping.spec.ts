@@ -21,7 +21,6 @@ test('buy check by code', async ({ app, page, t }) => {
 
 test('buy check by photo', async ({ app, t }) => {
   await app.openRoute('BuyCheck');
-  await app.pressControl(t('buyCheck.scan'));
   await app.chooseFile(t('photos.choosePhoto'), SWATCH_PHOTO);
   await app.getControl('button', t('photos.lighting.fix')).waitFor();
   await app.captureScreen('buy-check-photo');

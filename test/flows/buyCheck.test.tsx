@@ -20,7 +20,6 @@ async function checkCode(code, ownedMarkers = createOwnedMarkers([CRIMSON_ID])) 
 async function scanCarmineSwatch() {
   const app = await renderApp({ initialRoute: 'BuyCheck', ownedMarkerIds: [CRIMSON_ID] });
   app.services.imagePicker.enqueueImage(createFlatPng(getMarker(CARMINE_ID).hex));
-  await app.user.press(screen.getByText('Scan a swatch'));
   await app.user.press(getButton('Take a photo'));
   await tapPhoto();
   return app;

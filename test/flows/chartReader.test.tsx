@@ -43,10 +43,14 @@ async function readMeasuredColors(services) {
   return (await readUserData(services)).measuredColors;
 }
 
-test('leads to a blank chart when none has been printed', async () => {
+test.each([
+  ['none', []],
+  ['another', [CHART]],
+])('leads to a blank chart when %s has been printed', async (_, printedCharts) => {
   const { user } = await renderApp({
     initialRoute: 'ChartReader',
     ownedMarkerIds: ['copic-sketch:B24'],
+    userData: { printedCharts },
   });
 
   await user.press(getButton('Print a blank chart'));
@@ -119,6 +123,16 @@ test('saves exactly the selected readings', async () => {
     { inkId: 'copic:B24' },
     { inkId: 'copic:Y15' },
   ]);
+});
+
+test('keeps the selection while the photo is shown again', async () => {
+  const { user } = await reviewPage();
+  await user.press(screen.getByRole('checkbox', { name: /^R29/ }));
+
+  await user.press(getButton('Show photo'));
+  await user.press(getButton('Read the colours'));
+
+  expect(screen.getByRole('checkbox', { name: /^R29/ })).not.toBeChecked();
 });
 
 test('shows the progress of the chart after saving', async () => {

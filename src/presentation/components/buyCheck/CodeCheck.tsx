@@ -2,22 +2,23 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Marker } from '../../../domain/entities/marker';
+import type { PhotoSource } from '../../../domain/ports/imagePicker';
 import { findInksByCode } from '../../../domain/shopping/buyCheck';
 import { preferOwnedSeries } from '../../../domain/shopping/ownedBrands';
 import { useCatalog, useCollection } from '../../hooks/useCollection';
 import { useMarkerSearch } from '../../hooks/useMarkerSearch';
-import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { GroupedList } from '../common/GroupedList';
 import { NoResultsState } from '../common/NoResultsState';
 import { ScrollContent } from '../common/ScrollContent';
 import { MarkerRow } from '../markers/MarkerRow';
+import { PhotoSourceButtons } from '../photos/PhotoSourceButtons';
 import { MarkerCheck } from './MarkerCheck';
 
 interface CodeCheckProps {
   /** Not blank. */
   query: string;
-  onScan: () => void;
+  onScan: (source: PhotoSource) => void;
   onCheckAnother: () => void;
 }
 
@@ -61,11 +62,12 @@ export function CodeCheck({ query, onScan, onCheckAnother }: CodeCheckProps): Re
       />
     );
   }
-  if (inks.length === 0) {
+  // searchResults is deferred, and undefined for one render after the first character.
+  if (searchResults && inks.length === 0) {
     return (
       <ScrollContent>
         <NoResultsState message={t('buyCheck.unknownCode')}>
-          <Button label={t('buyCheck.scan')} onPress={onScan} />
+          <PhotoSourceButtons onSelect={onScan} />
         </NoResultsState>
       </ScrollContent>
     );

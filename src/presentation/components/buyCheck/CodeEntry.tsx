@@ -1,16 +1,16 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PhotoSource } from '../../../domain/ports/imagePicker';
 import { Box } from '../common/Box';
-import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
 import { SearchField } from '../common/SearchField';
+import { PhotoSourceButtons } from '../photos/PhotoSourceButtons';
 import { CodeCheck } from './CodeCheck';
 import { SwatchPairIllustration } from './SwatchPairIllustration';
 
 interface CodeEntryProps {
-  onScan: () => void;
+  onScan: (source: PhotoSource) => void;
 }
 
 /** The code field, above an introduction or the result for its text. */
@@ -35,7 +35,7 @@ export function CodeEntry({ onScan }: CodeEntryProps): ReactElement {
             message={t('buyCheck.intro.message')}
             illustration={<SwatchPairIllustration />}
           >
-            <Button icon={ScanLine} label={t('buyCheck.scan')} onPress={onScan} />
+            <PhotoSourceButtons onSelect={onScan} />
           </EmptyState>
         </ScrollContent>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PrintedChart } from '../../../domain/entities/printedChart';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Box } from '../common/Box';
 import { EmptyState } from '../common/EmptyState';
 import { PrivacyNote } from '../common/PrivacyNote';
@@ -18,6 +19,7 @@ interface ChartReaderIntroProps {
 
 export function ChartReaderIntro({ charts, onPickPhoto }: ChartReaderIntroProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const header = (
     <>
       <EmptyState
@@ -29,7 +31,13 @@ export function ChartReaderIntro({ charts, onPickPhoto }: ChartReaderIntroProps)
       </EmptyState>
       <Box gap="xl">
         <PrivacyNote message={t('photos.notSaved')} />
-        <Section title={t('charts.reader.printedCharts')} />
+        <Section
+          title={t('charts.reader.printedCharts')}
+          action={{
+            label: t('charts.reader.printBlank'),
+            onPress: () => navigation.navigate('BlankChart'),
+          }}
+        />
       </Box>
     </>
   );

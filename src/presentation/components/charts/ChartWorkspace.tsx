@@ -3,8 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ChartScope, getDefaultPaperSize } from '../../../domain/charts/chartContent';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../store/contexts';
 import { Box } from '../common/Box';
@@ -26,8 +25,7 @@ export function ChartWorkspace({ scopes, initialStyle }: ChartWorkspaceProps): R
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { deviceLocale } = useServices();
-  const isTablet = useIsTablet();
-  const isSideBySide = useIsLandscape() && !isTablet;
+  const isSideBySide = useIsPhoneLandscape();
   const [scopeId, setScopeId] = useState<string>();
   const [options, setOptions] = useState<ChartOptions>(() => ({
     style: initialStyle,

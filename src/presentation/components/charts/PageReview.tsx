@@ -1,75 +1,51 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AlignedPage } from '../../../domain/charts/pageAlignment';
-import { type BoxReading, readChartPage } from '../../../domain/charts/readChartPage';
-import type { PixelImage } from '../../../domain/color/pixelImage';
-import { toggleItem } from '../../../domain/common/toggleItem';
-import type { PhotoSource } from '../../../domain/ports/imagePicker';
-import { useCatalog } from '../../hooks/useCollection';
+import type { PageReading } from '../../../domain/charts/readChartPage';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { Box } from '../common/Box';
 import { Button } from '../common/Button';
 import { CardRow } from '../common/CardRow';
-import { EmptyState } from '../common/EmptyState';
 import { Footer } from '../common/Footer';
 import { Notice } from '../common/Notice';
-import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { VirtualList } from '../common/VirtualList';
 import { useSaveMeasurements } from '../measuredColor/useSaveMeasurements';
-import { PhotoSourceButtons } from '../photos/PhotoSourceButtons';
-import { ChartIllustration } from './ChartIllustration';
 import { formatChartPage } from './chartText';
 import { ReadingRow } from './ReadingRow';
 import { SkippedBoxNotices } from './SkippedBoxNotices';
 
-interface PageReviewProps {
-  pixels: PixelImage;
+export interface PageReviewProps {
   page: AlignedPage;
+  pageReading: PageReading;
+  /** The user's own choices by marker id. Any other reading is selected if it is plausible. */
+  selectionOverrides: ReadonlyMap<string, boolean>;
+  onChangeSelection: (markerId: string, isSelected: boolean) => void;
   onAdjust: () => void;
-  onPickPhoto: (source: PhotoSource) => void;
   onSaved: () => void;
 }
 
 /** Lists the colours read from a page for the user to save. Large changes come first, unselected. */
 export function PageReview({
-  pixels,
   page,
+  pageReading: { readings, skippedMarkers },
+  selectionOverrides,
+  onChangeSelection,
   onAdjust,
-  onPickPhoto,
   onSaved,
 }: PageReviewProps): ReactElement {
   const { t } = useTranslation();
-  const catalog = useCatalog();
   const saveMeasurements = useSaveMeasurements();
-  const [{ readings, skippedMarkers }] = useState(() => readChartPage(pixels, page, catalog));
   const largeChanges = readings.filter(({ status }) => status === 'largeChange');
   const plausibleReadings = readings.filter(({ status }) => status === 'plausible');
-  const [selectedReadings, setSelectedReadings] = useState(plausibleReadings);
-  const toggleReading = useCallback(
-    (reading: BoxReading) => setSelectedReadings(selection => toggleItem(selection, reading)),
-    [],
+  const selectedReadings = readings.filter(
+    ({ marker, status }) => selectionOverrides.get(marker.id) ?? status === 'plausible',
   );
   useDiscardGuard(selectedReadings.length > 0);
 
   function saveSelection(): void {
     saveMeasurements(selectedReadings);
     onSaved();
-  }
-
-  if (readings.length === 0) {
-    return (
-      <ScrollContent gap="s">
-        <SkippedBoxNotices skippedMarkers={skippedMarkers} />
-        <EmptyState
-          title={t('charts.review.nothingRead')}
-          message={formatChartPage(t, page.chart, page.pageIndex)}
-          illustration={<ChartIllustration />}
-        >
-          <PhotoSourceButtons onSelect={onPickPhoto} />
-        </EmptyState>
-      </ScrollContent>
-    );
   }
 
   const header = (
@@ -104,7 +80,7 @@ export function PageReview({
             <ReadingRow
               reading={item}
               isSelected={selectedReadings.includes(item)}
-              onToggle={toggleReading}
+              onChangeSelection={onChangeSelection}
             />
           </CardRow>
         )}

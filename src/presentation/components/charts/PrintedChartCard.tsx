@@ -5,8 +5,8 @@ import { hasColor } from '../../../domain/entities/marker';
 import type { PrintedChart } from '../../../domain/entities/printedChart';
 import { useCatalog } from '../../hooks/useCollection';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Box } from '../common/Box';
 import { Card } from '../common/Card';
+import { ProgressBar } from '../common/ProgressBar';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { joinDetails } from '../markers/markerText';
@@ -21,17 +21,15 @@ export function PrintedChartCard({ chart }: PrintedChartCardProps): ReactElement
   const { formatDate } = useFormatters();
   const markers = resolveMarkers(useCatalog(), chart.markerIdsByPage.flat()).filter(hasColor);
   const measuredCount = markers.filter(({ isMeasured }) => isMeasured).length;
+  const progressText = t('charts.reader.progress', {
+    measured: measuredCount,
+    total: markers.length,
+  });
 
   return (
     <Card accessible padding="m" marginTop="s">
-      <Section
-        title={t('charts.chartNumber', { number: chart.chartNumber })}
-        detail={t('charts.reader.progress', { measured: measuredCount, total: markers.length })}
-      >
-        <Box flexDirection="row" height={6} borderRadius="round" backgroundColor="surfaceRaised">
-          <Box flex={measuredCount} borderRadius="round" backgroundColor="accent" />
-          <Box flex={markers.length - measuredCount} />
-        </Box>
+      <Section title={t('charts.chartNumber', { number: chart.chartNumber })} detail={progressText}>
+        <ProgressBar label={progressText} share={measuredCount / Math.max(markers.length, 1)} />
         <Text variant="caption">
           {joinDetails(
             t('charts.pageCount', { count: chart.markerIdsByPage.length }),

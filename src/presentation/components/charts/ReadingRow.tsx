@@ -14,12 +14,12 @@ import { describeMarker, joinDetails } from '../markers/markerText';
 interface ReadingRowProps {
   reading: BoxReading;
   isSelected: boolean;
-  onToggle: (reading: BoxReading) => void;
+  onChangeSelection: (markerId: string, isSelected: boolean) => void;
 }
 
 /** A checkbox that shows a marker's current colour beside the one read from its box. */
 export const ReadingRow = memo(
-  ({ reading, isSelected, onToggle }: ReadingRowProps): ReactElement => {
+  ({ reading, isSelected, onChangeSelection }: ReadingRowProps): ReactElement => {
     const { t } = useTranslation();
     const { formatDeltaE } = useFormatters();
     const { marker, hex, deltaE, status } = reading;
@@ -30,7 +30,7 @@ export const ReadingRow = memo(
         role="checkbox"
         aria-label={describeMarker(t, marker, formatDeltaE(deltaE), warning)}
         aria-checked={isSelected}
-        onPress={() => onToggle(reading)}
+        onPress={() => onChangeSelection(marker.id, !isSelected)}
         flexDirection="row"
         alignItems="center"
         gap="m"

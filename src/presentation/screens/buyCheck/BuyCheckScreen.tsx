@@ -1,4 +1,3 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,16 +6,14 @@ import type { PhotoSource } from '../../../domain/ports/imagePicker';
 import { CodeEntry } from '../../components/buyCheck/CodeEntry';
 import { SwatchCheck } from '../../components/buyCheck/SwatchCheck';
 import { Box } from '../../components/common/Box';
-import { IconButton } from '../../components/common/IconButton';
 import { LoadingState } from '../../components/common/LoadingState';
 import { StackScreen } from '../../components/common/StackScreen';
-import { PhotoSourceSheet } from '../../components/photos/PhotoSourceSheet';
+import { NewPhotoButton } from '../../components/photos/NewPhotoButton';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 
 export function BuyCheckScreen(): ReactElement {
   const { t } = useTranslation();
   const { isBusy, pickPhoto } = usePhotoPicker();
-  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const [scan, setScan] = useState<{ photo: DecodedPhoto; scanNumber: number }>();
 
   /** A cancelled or failed pick keeps the current photo or code. */
@@ -27,32 +24,21 @@ export function BuyCheckScreen(): ReactElement {
     }
   }
 
-  function openSourceSheet(): void {
-    setIsSourceSheetOpen(true);
-  }
-
   return (
     <StackScreen
       title={t('buyCheck.title')}
-      actions={<IconButton icon={ScanLine} label={t('buyCheck.scan')} onPress={openSourceSheet} />}
+      actions={<NewPhotoButton label={t('buyCheck.scan')} onSelect={scanSwatch} />}
       isFullWidth={scan !== undefined}
     >
       {scan ? (
         <SwatchCheck key={scan.scanNumber} photo={scan.photo} onClose={() => setScan(undefined)} />
       ) : (
-        <CodeEntry onScan={openSourceSheet} />
+        <CodeEntry onScan={scanSwatch} />
       )}
       {isBusy && (
         <Box backgroundColor="background" style={StyleSheet.absoluteFill}>
           <LoadingState message={t('photos.reading')} />
         </Box>
-      )}
-      {isSourceSheetOpen && (
-        <PhotoSourceSheet
-          title={t('buyCheck.scan')}
-          onSelect={scanSwatch}
-          onClose={() => setIsSourceSheetOpen(false)}
-        />
       )}
     </StackScreen>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ChartPhoto, decodeChartPhoto } from '../../../data/charts/decodeChartPhoto';
 import type { AlignedPage } from '../../../domain/charts/pageAlignment';
@@ -6,10 +6,10 @@ import type { PhotoSource } from '../../../domain/ports/imagePicker';
 import { ChartReaderIntro } from '../../components/charts/ChartReaderIntro';
 import { NoChartsState } from '../../components/charts/NoChartsState';
 import { PageAligner } from '../../components/charts/PageAligner';
-import { PageReview } from '../../components/charts/PageReview';
+import { PageReader } from '../../components/charts/PageReader';
 import { LoadingState } from '../../components/common/LoadingState';
 import { StackScreen } from '../../components/common/StackScreen';
-import { NewPhotoButton } from '../../components/measuredColor/NewPhotoButton';
+import { NewPhotoButton } from '../../components/photos/NewPhotoButton';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useRecords } from '../../hooks/useRecords';
 
@@ -19,6 +19,12 @@ export function ChartReaderScreen(): ReactElement {
   const { isBusy, pickPhoto } = usePhotoPicker();
   const [photo, setPhoto] = useState<ChartPhoto>();
   const [confirmedPage, setConfirmedPage] = useState<AlignedPage>();
+  const [selectionOverrides, setSelectionOverrides] = useState(new Map<string, boolean>());
+  const changeSelection = useCallback(
+    (markerId: string, isSelected: boolean) =>
+      setSelectionOverrides(overrides => new Map(overrides).set(markerId, isSelected)),
+    [],
+  );
   const isAligning = photo !== undefined && !confirmedPage;
   const charts = [...useRecords('printedCharts').values()].sort(
     (first, second) => second.chartNumber - first.chartNumber,
@@ -27,6 +33,7 @@ export function ChartReaderScreen(): ReactElement {
   function replacePhoto(nextPhoto: ChartPhoto | undefined): void {
     setPhoto(nextPhoto);
     setConfirmedPage(undefined);
+    setSelectionOverrides(new Map());
   }
 
   async function loadPhoto(source: PhotoSource): Promise<void> {
@@ -57,9 +64,11 @@ export function ChartReaderScreen(): ReactElement {
       );
     }
     return (
-      <PageReview
+      <PageReader
         pixels={photo.pixels}
         page={confirmedPage}
+        selectionOverrides={selectionOverrides}
+        onChangeSelection={changeSelection}
         onAdjust={() => setConfirmedPage(undefined)}
         onPickPhoto={loadPhoto}
         onSaved={() => replacePhoto(undefined)}
@@ -70,7 +79,9 @@ export function ChartReaderScreen(): ReactElement {
   return (
     <StackScreen
       title={t('charts.reader.title')}
-      actions={isAligning && <NewPhotoButton onSelect={loadPhoto} />}
+      actions={
+        isAligning && <NewPhotoButton label={t('measuredColor.newPhoto')} onSelect={loadPhoto} />
+      }
       isFullWidth={isAligning}
     >
       {renderStep()}

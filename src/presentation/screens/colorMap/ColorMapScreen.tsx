@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isEveryColorDry } from '../../../domain/collection/collection';
@@ -16,8 +15,6 @@ export function ColorMapScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const collection = useCollection();
-  // The sheet is hidden while a marker's detail is open, and returns with this screen.
-  const isFocused = useIsFocused();
   const [selectedPosition, setSelectedPosition] = useState<CellPosition>();
   const rows = getColorMap(collection.usableMarkers);
 
@@ -37,7 +34,7 @@ export function ColorMapScreen(): ReactElement {
         )}
         <ColorMapGrid rows={rows} onSelectCell={setSelectedPosition} />
       </ScrollContent>
-      {selectedPosition && isFocused && (
+      {selectedPosition && (
         <CellSheet position={selectedPosition} onClose={() => setSelectedPosition(undefined)} />
       )}
     </StackScreen>

@@ -8,9 +8,9 @@ import { LoadingState } from '../../components/common/LoadingState';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackScreen } from '../../components/common/StackScreen';
 import { InkMeasurer } from '../../components/measuredColor/InkMeasurer';
-import { NewPhotoButton } from '../../components/measuredColor/NewPhotoButton';
 import { SwatchIllustration } from '../../components/measuredColor/SwatchIllustration';
 import { useStoredPhoto } from '../../components/measuredColor/useStoredPhoto';
+import { NewPhotoButton } from '../../components/photos/NewPhotoButton';
 import { PhotoSourceButtons } from '../../components/photos/PhotoSourceButtons';
 import { useCatalog } from '../../hooks/useCollection';
 import { useCollectionActions } from '../../hooks/useCollectionActions';
@@ -51,7 +51,9 @@ export function MeasureColorScreen({
     return (
       <StackScreen
         title={title}
-        actions={<NewPhotoButton onSelect={replaceSwatchPhoto} />}
+        actions={
+          <NewPhotoButton label={t('measuredColor.newPhoto')} onSelect={replaceSwatchPhoto} />
+        }
         isFullWidth
       >
         <InkMeasurer marker={marker} photo={storedPhoto.photo} />

@@ -88,5 +88,6 @@ export const charts: typeof english = {
     adjust: 'Foto',
     save_one: '{{count}} Farbe speichern',
     save_other: '{{count}} Farben speichern',
+    reading: 'Farben werden gelesen …',
   },
 };

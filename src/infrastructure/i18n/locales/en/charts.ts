@@ -86,5 +86,6 @@ export const charts = {
     adjust: 'Show photo',
     save_one: 'Save {{count}} colour',
     save_other: 'Save {{count}} colours',
+    reading: 'Reading the colours…',
   },
 };

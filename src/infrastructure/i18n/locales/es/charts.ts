@@ -89,5 +89,6 @@ export const charts: typeof english = {
     adjust: 'Ver foto',
     save_one: 'Guardar {{count}} color',
     save_other: 'Guardar {{count}} colores',
+    reading: 'Leyendo los colores…',
   },
 };

@@ -91,5 +91,6 @@ export const charts: typeof english = {
     adjust: 'Photo',
     save_one: 'Valider {{count}} couleur',
     save_other: 'Valider {{count}} couleurs',
+    reading: 'Lecture des couleurs…',
   },
 };

@@ -90,5 +90,6 @@ export const charts: typeof english = {
     adjust: 'Vedi foto',
     save_one: 'Salva {{count}} colore',
     save_other: 'Salva {{count}} colori',
+    reading: 'Lettura dei colori…',
   },
 };

@@ -89,5 +89,6 @@ export const charts: typeof english = {
     adjust: 'Ver foto',
     save_one: 'Salvar {{count}} cor',
     save_other: 'Salvar {{count}} cores',
+    reading: 'Lendo as cores…',
   },
 };

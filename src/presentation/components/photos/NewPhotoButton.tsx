@@ -1,19 +1,18 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
 import { IconButton } from '../common/IconButton';
-import { PhotoSourceSheet } from '../photos/PhotoSourceSheet';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
 
 interface NewPhotoButtonProps {
+  label: string;
   onSelect: (source: PhotoSource) => void;
 }
 
-/** A header button that replaces the photo being measured. */
-export function NewPhotoButton({ onSelect }: NewPhotoButtonProps): ReactElement {
-  const { t } = useTranslation();
+/** A header button that asks where to get a photo from. */
+export function NewPhotoButton({ label, onSelect }: NewPhotoButtonProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const label = t('measuredColor.newPhoto');
+
   return (
     <>
       <IconButton icon={Camera} label={label} onPress={() => setIsSheetOpen(true)} />
