@@ -34,7 +34,7 @@ test('the import preview', async ({ app, t }) => {
     await app.pressControl(t(`importExport.preview.groups.${group}`), 'tab');
     await app.captureScreen(`import-preview-${group}`);
   }
-  await app.pressControl(t('common.cancel'));
+  await app.pressControl(t('common.back'));
   await app.chooseFile(t('importExport.import.chooseFile'), OPEN_CHOICES_CSV, 'markers.csv');
   await app.captureScreen('import-choices');
   await app.pressControl(t('importExport.choices.brand'));

@@ -34,10 +34,10 @@ describe('importing', () => {
     expect(getButton('Save as a file')).toBeOnTheScreen();
   });
 
-  test('stores nothing when the preview is cancelled', async () => {
+  test('stores nothing when the preview is closed', async () => {
     const { user, services } = await pickImportFile('Ciao: B24');
 
-    await user.press(getButton('Cancel'));
+    await user.press(getButton('Back'));
 
     expect((await readUserData(services)).ownedMarkers).toEqual([]);
   });

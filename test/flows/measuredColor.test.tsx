@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { tapPhoto } from '../support/gestures';
 import { createFlatPng, createStripedPng } from '../support/images';
 import { createOwnedMarker, getMarker } from '../support/markers';
-import { getButton, listLabels } from '../support/queries';
+import { getButton, listLabels, pressButtons } from '../support/queries';
 import { renderApp, restartApp } from '../support/renderApp';
 
 const MARKER_ID = 'copic-sketch:B24';
@@ -73,6 +73,23 @@ test('measures from the swatch photo that is already stored', async () => {
   await tapPhoto(INK_X);
 
   expect(screen.getByText(INK_HEX)).toBeOnTheScreen();
+});
+
+test('offers no Undo for the first swatch photo', async () => {
+  await photographSwatch();
+
+  await screen.findByText('Step 1 of 2: tap the paper');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('offers Undo when the swatch photo is replaced', async () => {
+  const { user, services } = await photographSwatch();
+  services.imagePicker.enqueueImage(SWATCH_PHOTO);
+
+  await pressButtons(user, 'New photo', 'Take a photo');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
 test('cannot save when the ink was tapped before the paper', async () => {

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHART_ORDERS, type ChartScope } from '../../../domain/charts/chartContent';
 import { PAPER_SIZES } from '../../../domain/entities/printedChart';
-import { ChipGroup } from '../common/ChipGroup';
+import { Box } from '../common/Box';
+import { ChipRow } from '../common/ChipRow';
 import { OptionChip } from '../common/OptionChip';
 import { ScrollContent } from '../common/ScrollContent';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -26,15 +27,17 @@ export function ChartControls({
 }: ChartControlsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollContent gap="xs" paddingBottom="none">
-      <SegmentedControl
-        label={t('charts.style')}
-        values={CHART_STYLES}
-        selectedValue={options.style}
-        getLabel={style => t(`charts.styles.${style}`)}
-        onSelect={style => onChangeOptions({ ...options, style })}
-      />
-      <ChipGroup>
+    <ScrollContent gap="xs" paddingHorizontal="none" paddingBottom="none">
+      <Box paddingHorizontal="l">
+        <SegmentedControl
+          label={t('charts.style')}
+          values={CHART_STYLES}
+          selectedValue={options.style}
+          getLabel={style => t(`charts.styles.${style}`)}
+          onSelect={style => onChangeOptions({ ...options, style })}
+        />
+      </Box>
+      <ChipRow>
         <OptionChip
           label={selectedScope.name}
           title={t('charts.scope')}
@@ -61,8 +64,10 @@ export function ChartControls({
           selectedValue={options.paperSize}
           onSelect={paperSize => onChangeOptions({ ...options, paperSize })}
         />
-      </ChipGroup>
-      <Text variant="caption">{t(`charts.styleHints.${options.style}`)}</Text>
+      </ChipRow>
+      <Text variant="caption" paddingHorizontal="l">
+        {t(`charts.styleHints.${options.style}`)}
+      </Text>
     </ScrollContent>
   );
 }

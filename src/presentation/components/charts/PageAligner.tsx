@@ -9,6 +9,7 @@ import {
 import { type AlignedPage, alignPage, estimateGrid } from '../../../domain/charts/pageAlignment';
 import type { ImagePoint } from '../../../domain/color/pixelImage';
 import type { BlankChart } from '../../../domain/entities/printedChart';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useAppTheme } from '../../theme/theme';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
@@ -27,6 +28,8 @@ interface PageAlignerProps {
   onConfirm: (page: AlignedPage) => void;
 }
 
+const TABLET_PHOTO_HEIGHT_SHARE = 0.78;
+
 /** Lets the user put a handle on each corner mark. A page can be confirmed once it is identified. */
 export function PageAligner({
   photo,
@@ -36,6 +39,7 @@ export function PageAligner({
 }: PageAlignerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isTablet = useIsTablet();
   const [loupePoint, setLoupePoint] = useState<ImagePoint>();
   const { pixels, handles } = photo;
   const alignment = alignPage(pixels, handles, charts);
@@ -67,7 +71,11 @@ export function PageAligner({
   );
 
   return (
-    <PhotoLayout photo={sampler} imageSize={pixels}>
+    <PhotoLayout
+      photo={sampler}
+      imageSize={pixels}
+      maxHeightShare={isTablet ? TABLET_PHOTO_HEIGHT_SHARE : undefined}
+    >
       <ScrollContent paddingBottom="none">
         <Notice
           tone={page ? 'info' : 'warning'}

@@ -13,13 +13,13 @@ import { joinDetails } from '../markers/markerText';
 interface ImportFooterProps {
   collectionImport: CollectionImport;
   isParsing: boolean;
-  onClose: () => void;
+  onImported: () => void;
 }
 
 export function ImportFooter({
   collectionImport,
   isParsing,
-  onClose,
+  onImported,
 }: ImportFooterProps): ReactElement {
   const { t } = useTranslation();
   const { services, stores } = useSession();
@@ -60,14 +60,13 @@ export function ImportFooter({
         t('importExport.preview.rejectedCount', { count: rejectedRows.length }),
     );
     showUndo(message, change);
-    onClose();
+    onImported();
   }
 
   return (
     <Footer>
-      <Button flex={1} variant="secondary" label={t('common.cancel')} onPress={onClose} />
       <Button
-        flex={2}
+        flex={1}
         label={getConfirmLabel()}
         isDisabled={newCount + updatedCount === 0}
         isBusy={isParsing}

@@ -22,7 +22,7 @@ export function ColorComparison({ marker, measuredHex }: ColorComparisonProps): 
   ];
 
   return (
-    <Box flexDirection="row">
+    <Box flexGrow={1} flexDirection="row">
       {halves.map(({ label, hex }) => (
         <Swatch
           key={label}

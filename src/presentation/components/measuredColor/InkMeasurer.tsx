@@ -63,7 +63,7 @@ export function InkMeasurer({ marker, photo }: InkMeasurerProps): ReactElement {
     <PhotoLayout photo={sampler} imageSize={photo.pixels}>
       <ScrollContent gap="m" paddingBottom="none">
         {inkHex && (
-          <Card>
+          <Card flexGrow={1}>
             <ColorComparison marker={marker} measuredHex={inkHex} />
           </Card>
         )}

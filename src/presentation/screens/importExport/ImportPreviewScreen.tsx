@@ -31,7 +31,7 @@ export function ImportPreviewScreen({
           <ImportFooter
             collectionImport={parsedCollection}
             isParsing={isParsing}
-            onClose={navigation.goBack}
+            onImported={navigation.goBack}
           />
         </>
       )}

@@ -30,12 +30,18 @@ export function MeasureColorScreen({
   const { updateMarker } = useCollectionActions();
   const { showUndo } = useSnackbar();
   const marker = resolveMarker(useCatalog(), route.params.markerId);
-  const storedPhoto = useStoredPhoto(useRecord('ownedMarkers', marker.id)?.swatchPhotoName);
+  const photoName = useRecord('ownedMarkers', marker.id)?.swatchPhotoName;
+  const storedPhoto = useStoredPhoto(photoName);
 
   async function replaceSwatchPhoto(source: PhotoSource): Promise<void> {
     const swatchPhotoName = await pickPhoto(source, photoStore.savePhoto);
-    if (swatchPhotoName) {
-      showUndo(t('photos.saved'), updateMarker(marker.id, { swatchPhotoName }));
+    if (!swatchPhotoName) {
+      return;
+    }
+    const change = updateMarker(marker.id, { swatchPhotoName });
+    // A first photo replaces nothing, and the snackbar would cover the measuring instructions.
+    if (photoName) {
+      showUndo(t('photos.saved'), change);
     }
   }
 

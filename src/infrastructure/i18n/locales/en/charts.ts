@@ -65,7 +65,7 @@ export const charts = {
       offMarks:
         'A ring snaps on when you let go near a corner dot. If it will not, take a closer, sharper photo.',
       unknownPage:
-        'Check that the rings are on the corner dots, or take a closer photo of the flat page. A chart from another phone needs that phone’s backup.',
+        'Check that the rings are on the corner dots, or take a closer photo of the flat page. For a chart made on another device, restore that device’s backup first.',
     },
   },
   review: {

@@ -58,7 +58,7 @@ export const translator = {
     title: 'Missing',
     noMatch: 'No close marker left for this step',
     noBlender: 'You have no working blender',
-    suggestion: 'Would fill it',
+    suggestion: 'Would fit this step',
   },
   warnings: {
     lighter: '{{code}} is lighter than {{otherCode}}, but this step should be darker.',
