@@ -15,6 +15,9 @@ test('a new user in a shop skips a duplicate and buys a new colour', async ({ ap
   await expect(page.getByText('This one is new to you')).toBeVisible();
 
   await app.pressControl('I bought it');
+  await app.pressControl('Check another');
+  await expect(app.getControl('searchbox', 'Code or name')).toBeFocused();
+
   await app.pressControl('Back');
   await app.pressControl('Colours', 'tab');
   await expect(app.getControl('checkbox', 'Owned · 121')).toBeVisible();

@@ -14,11 +14,15 @@ test('blends without markers', async ({ app }) => {
 });
 
 test('each tool, opened from the list', async ({ app, page, t }) => {
+  /** On a phone, the previous tool covers the list. */
   async function openTool(toolName) {
-    await app.openRoute('Tools');
+    if (await app.getControl('button', t('common.back')).isVisible()) {
+      await app.pressControl(t('common.back'));
+    }
     await app.pressControl(t(`tools.items.${toolName}.title`));
   }
 
+  await app.openRoute('Tools');
   await openTool('Translator');
   await app.pressControl(t('translator.intro.tryExample'));
   await app.captureScreen('tools-translator');
@@ -31,4 +35,6 @@ test('each tool, opened from the list', async ({ app, page, t }) => {
   await app.captureScreen('tools-shopping-sets');
   await openTool('ImportExport');
   await app.captureScreen('tools-import-export');
+  await openTool('Translator');
+  await app.captureScreen('tools-translator-reopened');
 });

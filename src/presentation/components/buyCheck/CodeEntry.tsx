@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
 import { Box } from '../common/Box';
 import { EmptyState } from '../common/EmptyState';
@@ -17,17 +18,24 @@ interface CodeEntryProps {
 export function CodeEntry({ onScan }: CodeEntryProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const fieldRef = useRef<TextInput>(null);
+
+  function startNextCheck(): void {
+    setQuery('');
+    fieldRef.current?.focus();
+  }
   return (
     <>
       <Box paddingHorizontal="l" paddingBottom="s">
         <SearchField
+          ref={fieldRef}
           placeholder={t('buyCheck.placeholder')}
           query={query}
           onChangeQuery={setQuery}
         />
       </Box>
       {query.trim() ? (
-        <CodeCheck query={query} onScan={onScan} onCheckAnother={() => setQuery('')} />
+        <CodeCheck query={query} onScan={onScan} onCheckAnother={startNextCheck} />
       ) : (
         <ScrollContent>
           <EmptyState

@@ -24,6 +24,9 @@ interface SwatchCheckProps {
   onClose: () => void;
 }
 
+/** Leaves room for the whole VerdictCard on a small phone. */
+const PHOTO_HEIGHT_SHARE = 0.45;
+
 /** The verdict for a colour that the user taps in a photo. */
 export function SwatchCheck({ photo, onClose }: SwatchCheckProps): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ export function SwatchCheck({ photo, onClose }: SwatchCheckProps): ReactElement 
     <PhotoLayout
       photo={<ColorSampler photo={photo} sampling={sampling} />}
       imageSize={photo.pixels}
+      maxHeightShare={PHOTO_HEIGHT_SHARE}
     >
       <ScrollContent>
         {sample && buyCheck ? (

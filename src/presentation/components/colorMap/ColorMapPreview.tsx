@@ -5,6 +5,8 @@ import { Box } from '../common/Box';
 import { Swatch } from '../markers/Swatch';
 import { GapOutline } from './GapOutline';
 
+const CELL_HEIGHT = 26;
+
 /** A thumbnail of the colour map, with hues as columns and one colour per cell. */
 export function ColorMapPreview(): ReactElement {
   const { usableMarkers } = useCollection();
@@ -17,7 +19,7 @@ export function ColorMapPreview(): ReactElement {
       {columns.map((cells, columnIndex) => (
         <Box key={columnIndex} flex={1} gap="xxs">
           {cells.map(([marker], rowIndex) => (
-            <Box key={rowIndex} width="100%" aspectRatio={0.9}>
+            <Box key={rowIndex} height={CELL_HEIGHT}>
               {marker ? (
                 <Swatch color={marker} flex={1} borderRadius="small" />
               ) : (

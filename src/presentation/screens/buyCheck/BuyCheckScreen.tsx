@@ -30,11 +30,17 @@ export function BuyCheckScreen(): ReactElement {
       actions={<NewPhotoButton label={t('buyCheck.scan')} onSelect={scanSwatch} />}
       isFullWidth={scan !== undefined}
     >
-      {scan ? (
-        <SwatchCheck key={scan.scanNumber} photo={scan.photo} onClose={() => setScan(undefined)} />
-      ) : (
-        <CodeEntry onScan={scanSwatch} />
-      )}
+      <Box flex={1} aria-hidden={isBusy}>
+        {scan ? (
+          <SwatchCheck
+            key={scan.scanNumber}
+            photo={scan.photo}
+            onClose={() => setScan(undefined)}
+          />
+        ) : (
+          <CodeEntry onScan={scanSwatch} />
+        )}
+      </Box>
       {isBusy && (
         <Box backgroundColor="background" style={StyleSheet.absoluteFill}>
           <LoadingState message={t('photos.reading')} />

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseCustomMarkerValues } from '../../../domain/collection/customMarkers';
 import type { CustomMarkerValues } from '../../../domain/entities/customMarker';
+import { Box } from '../../components/common/Box';
 import { Button } from '../../components/common/Button';
 import { Footer } from '../../components/common/Footer';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -13,6 +14,7 @@ import { CustomMarkerPreview } from '../../components/customMarkers/CustomMarker
 import { DeleteCustomMarkerButton } from '../../components/customMarkers/DeleteCustomMarkerButton';
 import { useCustomMarkerActions } from '../../components/customMarkers/useCustomMarkerActions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useRecord } from '../../hooks/useRecords';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +27,8 @@ export function CustomMarkerEditorScreen({
 }: ScreenProps<'CustomMarkerEditor'>): ReactElement {
   const { t } = useTranslation();
   const { markerId, initialValues } = route.params ?? {};
+  const isSideBySide = useIsPhoneLandscape();
+  const columnFlex = isSideBySide ? 1 : undefined;
   const { showUndo } = useSnackbar();
   const { createCustomMarker, updateCustomMarker } = useCustomMarkerActions();
   const storedMarker = useRecord('customMarkers', markerId);
@@ -79,9 +83,13 @@ export function CustomMarkerEditorScreen({
         )
       }
     >
-      <ScrollContent>
-        <CustomMarkerPreview control={form.control} />
-        <CustomMarkerFields form={form} markerId={markerId} />
+      <ScrollContent flexDirection={isSideBySide ? 'row' : 'column'}>
+        <Box flex={columnFlex}>
+          <CustomMarkerPreview control={form.control} />
+        </Box>
+        <Box flex={columnFlex}>
+          <CustomMarkerFields form={form} markerId={markerId} />
+        </Box>
       </ScrollContent>
       <Footer>
         {!storedMarker && (
