@@ -1,5 +1,8 @@
+import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement } from 'react';
+import { Box } from './Box';
 import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
 import { ScreenFrame } from './ScreenFrame';
 import { ScrollContent } from './ScrollContent';
 
@@ -10,10 +13,15 @@ interface DetailPlaceholderProps {
 
 /** Fills the detail pane of a SplitView while nothing is selected. */
 export function DetailPlaceholder(props: DetailPlaceholderProps): ReactElement {
+  const illustration = (
+    <Box padding="xl" borderRadius="round" backgroundColor="surfaceRaised">
+      <Icon icon={Pointer} size={40} color="textMuted" />
+    </Box>
+  );
   return (
     <ScreenFrame>
       <ScrollContent>
-        <EmptyState {...props} />
+        <EmptyState {...props} illustration={illustration} />
       </ScrollContent>
     </ScreenFrame>
   );
