@@ -35,6 +35,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     networkStatus: { isOffline: async () => query.has('offline') },
     onDeviceModel: createPreviewOnDeviceModel(query.get('aiModel')),
     printer: browserPrinter,
+    screenReader: { isEnabled: async () => false },
     // Shared text goes to the clipboard, and a shared file is downloaded.
     share: {
       shareText: text => navigator.clipboard.writeText(text).then(() => 'unknown'),
@@ -42,6 +43,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     },
     splashScreen: { hideSplashScreen: ignoreCall },
     storage: browserStorage,
+    systemAppearance: { setTheme: ignoreCall },
     widget: { requestUpdate: ignoreCall },
     zipArchive: createMemoryZipArchive(fileSystem),
   };

@@ -36,9 +36,11 @@ export function createFakeServices() {
     networkStatus: { isOffline: jest.fn(async () => false) },
     onDeviceModel: createFakeOnDeviceModel(),
     printer: { printHtml: jest.fn(async () => {}) },
+    screenReader: { isEnabled: jest.fn(async () => false) },
     share: { shareText: jest.fn(async () => 'unknown'), shareFile: jest.fn(async () => 'unknown') },
     splashScreen: { hideSplashScreen: jest.fn() },
     storage: createMemoryStorage(),
+    systemAppearance: { setTheme: jest.fn() },
     widget: { requestUpdate: jest.fn(async () => {}) },
     zipArchive: createMemoryZipArchive(fileSystem),
   };

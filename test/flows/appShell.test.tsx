@@ -1,20 +1,25 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
+import { SNACKBAR_DURATION_MS } from '../../src/presentation/components/app/Snackbar';
 import { createFakeServices } from '../fakes/fakeServices';
 import { tapPhoto } from '../support/gestures';
 import { createFlatPng } from '../support/images';
 import { pressAndroidBack } from '../support/nativeEvents';
 import { getButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 const MARKER_ID = 'copic-sketch:B24';
 
-async function openNoteSheet(note = '') {
-  const app = await renderApp({
+function openMarkerDetail() {
+  return renderApp({
     initialRoute: 'MarkerDetail',
     params: { markerId: MARKER_ID },
     ownedMarkerIds: [MARKER_ID],
   });
+}
+
+async function openNoteSheet(note = '') {
+  const app = await openMarkerDetail();
   await app.user.press(getButton('Refill note'));
   await app.user.paste(screen.getByLabelText('Note'), note);
   return app;
@@ -35,6 +40,14 @@ test('offers to try again when a screen throws', async () => {
   await user.press(getButton('Try again'));
 
   expect(await screen.findByRole('heading', { name: 'Ideas' })).toBeOnTheScreen();
+});
+
+test('applies the chosen theme to the system views', async () => {
+  const { user, services } = await renderApp({ initialRoute: 'Settings' });
+
+  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(services.systemAppearance.setTheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('pressing the selected tab scrolls it to the top', async () => {
@@ -91,6 +104,16 @@ describe('a screen reader', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'Use at most 200 characters',
     );
+  });
+
+  test('gets more time to reach Undo', async () => {
+    const { user, services } = await openMarkerDetail();
+    services.screenReader.isEnabled.mockResolvedValue(true);
+
+    await user.press(screen.getByRole('switch', { name: 'In my collection' }));
+    await advanceTime(2 * SNACKBAR_DURATION_MS);
+
+    expect(getButton('Undo')).toBeOnTheScreen();
   });
 
   test('skips the sheet beneath a dialog', async () => {

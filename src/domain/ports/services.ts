@@ -15,7 +15,9 @@ import type {
   IdGenerator,
   KeepAwake,
   Printer,
+  ScreenReader,
   SplashScreen,
+  SystemAppearance,
 } from './system';
 import type { Widget } from './widget';
 import type { ZipArchive } from './zipArchive';
@@ -38,9 +40,11 @@ export interface Services {
   networkStatus: NetworkStatus;
   onDeviceModel: OnDeviceModel;
   printer: Printer;
+  screenReader: ScreenReader;
   share: Share;
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
   widget: Widget;
   zipArchive: ZipArchive;
 }

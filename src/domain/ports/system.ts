@@ -1,3 +1,5 @@
+import type { Settings } from '../entities/settings';
+
 export interface Clipboard {
   readText(): Promise<string>;
   /** Fails silently above about 1 MB on Android; read large text back to confirm it. */
@@ -16,6 +18,15 @@ export interface Haptics {
 
 export interface KeepAwake {
   setEnabled(isEnabled: boolean): void;
+}
+
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+}
+
+export interface SystemAppearance {
+  /** Themes what the system draws for the app, such as the navigation bar and the share sheet. */
+  setTheme(theme: Settings['theme']): void;
 }
 
 export interface DeviceLocale {

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import { createAiClient } from '../../data/ai/createAiClient';
 import { PROVIDER_BASE_URLS } from '../../data/ai/hostedModel';
 import type { Services } from '../../domain/ports/services';
@@ -46,9 +47,13 @@ export const deviceServices: Services = {
   networkStatus,
   onDeviceModel,
   printer,
+  screenReader: { isEnabled: () => AccessibilityInfo.isScreenReaderEnabled() },
   share,
   splashScreen: { hideSplashScreen: hide },
   storage: keyValueStorage,
+  systemAppearance: {
+    setTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  },
   widget: createWidget({ clock, deviceLocale, storage: keyValueStorage }),
   zipArchive,
 };

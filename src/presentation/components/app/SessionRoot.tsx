@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../store/contexts';
@@ -8,7 +8,12 @@ import { FailureScreen } from './FailureScreen';
 
 /** The app for a loaded session. The session lies outside the error boundary, so a crash loses no data. */
 export function SessionRoot(shellProps: AppShellProps): ReactElement {
-  const { deviceLocale, splashScreen } = useServices();
+  const { deviceLocale, splashScreen, systemAppearance } = useServices();
+  const settings = useSettings();
+
+  useEffect(() => {
+    systemAppearance.setTheme(settings.theme);
+  }, [systemAppearance, settings.theme]);
 
   function renderFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
     return (
@@ -17,7 +22,7 @@ export function SessionRoot(shellProps: AppShellProps): ReactElement {
   }
 
   return (
-    <AppearanceProvider settings={useSettings()} deviceLocale={deviceLocale}>
+    <AppearanceProvider settings={settings} deviceLocale={deviceLocale}>
       <ErrorBoundary fallbackRender={renderFallback}>
         <AppShell {...shellProps} />
       </ErrorBoundary>

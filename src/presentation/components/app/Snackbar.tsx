@@ -4,12 +4,14 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { useOverlayStores } from '../../store/contexts';
+import { useOverlayStores, useServices } from '../../store/contexts';
 import { Box } from '../common/Box';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 export const SNACKBAR_DURATION_MS = 7000;
+/** Reaching Undo with a screen reader takes many swipes. */
+const SCREEN_READER_DURATION_MS = 30_000;
 
 /** Keeps the snackbar above the tab bar. */
 const MIN_BOTTOM_OFFSET = 68;
@@ -18,6 +20,7 @@ const MIN_BOTTOM_OFFSET = 68;
 export function Snackbar(): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { screenReader } = useServices();
   const { snackbarStore, footerStore } = useOverlayStores();
   const { message } = useStore(snackbarStore);
   const bottomOffset = useStore(footerStore, ({ footerSizes }) =>
@@ -30,9 +33,14 @@ export function Snackbar(): ReactElement | null {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(dismissMessage, SNACKBAR_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [message, dismissMessage]);
+    const defaultTimer = setTimeout(dismissMessage, SNACKBAR_DURATION_MS);
+    const screenReaderTimer = setTimeout(dismissMessage, SCREEN_READER_DURATION_MS);
+    screenReader.isEnabled().then(isEnabled => isEnabled && clearTimeout(defaultTimer));
+    return () => {
+      clearTimeout(defaultTimer);
+      clearTimeout(screenReaderTimer);
+    };
+  }, [message, dismissMessage, screenReader]);
 
   if (!message) {
     return null;
