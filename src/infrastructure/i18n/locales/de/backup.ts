@@ -17,8 +17,8 @@ export const backup: typeof english = {
   shareUnconfirmed:
     'Prüfe, ob die Datei angekommen ist. Das Datum ändert sich nur beim Speichern in einem Ordner.',
   unreadablePhotos: {
-    title_one: '{{count}} Foto ist nicht lesbar',
-    title_other: '{{count}} Fotos sind nicht lesbar',
+    title_one: '{{count, number}} Foto ist nicht lesbar',
+    title_other: '{{count, number}} Fotos sind nicht lesbar',
     message: 'Alles andere ist in der Sicherung enthalten.',
     confirm: 'Fortfahren',
   },
@@ -33,9 +33,9 @@ export const backup: typeof english = {
     message:
       'Die Wiederherstellung ersetzt alles in Nibwise auf diesem Gerät, auch die Einstellungen. Das lässt sich nicht rückgängig machen.',
     lostPhotos_one:
-      '{{count}} Foto auf diesem Gerät gehört nicht zu dieser Sicherung und geht verloren.',
+      '{{count, number}} Foto auf diesem Gerät gehört nicht zu dieser Sicherung und geht verloren.',
     lostPhotos_other:
-      '{{count}} Fotos auf diesem Gerät gehören nicht zu dieser Sicherung und gehen verloren.',
+      '{{count, number}} Fotos auf diesem Gerät gehören nicht zu dieser Sicherung und gehen verloren.',
     before: 'Jetzt',
     after: 'Danach',
     row: '{{label}}: jetzt {{currentCount}}, danach {{restoredCount}}',

@@ -3,9 +3,9 @@ import type { charts as english } from '../en/charts';
 export const charts: typeof english = {
   title: 'Farbkarte',
   chartNumber: 'Karte {{number}}',
-  pageNumber: 'Seite {{number}} von {{total}}',
-  pageCount_one: '{{count}} Seite',
-  pageCount_other: '{{count}} Seiten',
+  pageNumber: 'Seite {{number}} von {{total, number}}',
+  pageCount_one: '{{count, number}} Seite',
+  pageCount_other: '{{count, number}} Seiten',
   preview: 'Seitenvorschau',
   previousPage: 'Vorherige Seite',
   nextPage: 'Nächste Seite',
@@ -40,7 +40,7 @@ export const charts: typeof english = {
     title: 'Farbkarte einlesen',
     printBlank: 'Leere Farbkarte drucken',
     printedCharts: 'Deine leeren Farbkarten',
-    progress: '{{measured}} von {{total}} gemessen',
+    progress: '{{measured}} von {{total, number}} gemessen',
     noCharts: {
       title: 'Beginne mit einer leeren Farbkarte',
       message:
@@ -71,8 +71,8 @@ export const charts: typeof english = {
   review: {
     legend: 'Links die bisherige Farbe, rechts deine Tinte.',
     nothingRead: 'Keine Farbe erkannt',
-    skipped_one: '{{count}} Feld übersprungen: {{codes}}',
-    skipped_other: '{{count}} Felder übersprungen: {{codes}}',
+    skipped_one: '{{count, number}} Feld übersprungen: {{codes}}',
+    skipped_other: '{{count, number}} Felder übersprungen: {{codes}}',
     skipReasons: {
       empty: 'Nicht ausgemalt oder zu blass, um sich vom Papier abzuheben.',
       clipped:
@@ -81,13 +81,13 @@ export const charts: typeof english = {
       uneven:
         'Dort liegt ein Schatten oder Tinte auf dem Papier. Fotografiere bei gleichmäßigem Licht.',
     },
-    largeChanges_one: '{{count}} große Abweichung',
-    largeChanges_other: '{{count}} große Abweichungen',
+    largeChanges_one: '{{count, number}} große Abweichung',
+    largeChanges_other: '{{count, number}} große Abweichungen',
     largeChangeHint:
       'War es der richtige Marker? Eine große Abweichung wird nur mit Haken gespeichert.',
     adjust: 'Foto',
-    save_one: '{{count}} Farbe speichern',
-    save_other: '{{count}} Farben speichern',
+    save_one: '{{count, number}} Farbe speichern',
+    save_other: '{{count, number}} Farben speichern',
     reading: 'Farben werden gelesen …',
   },
 };

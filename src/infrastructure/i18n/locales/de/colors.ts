@@ -1,7 +1,7 @@
 import type { colors as english } from '../en/colors';
 
 export const colors: typeof english = {
-  ownedFilter: 'Meine · {{total}}',
+  ownedFilter: 'Meine · {{total, number}}',
   editCollection: 'Marker hinzufügen oder entfernen',
   smallSwatches: 'Kleine Farbfelder anzeigen',
   largeSwatches: 'Große Farbfelder anzeigen',
@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Nach Code',
     lightness: 'Nach Helligkeit',
   },
-  showCount_one: '{{count}} anzeigen',
-  showCount_other: '{{count}} anzeigen',
+  showCount_one: '{{count, number}} anzeigen',
+  showCount_other: '{{count, number}} anzeigen',
   empty: {
     title: 'Noch keine Marker – füge welche hinzu',
     message: 'Wähle ein ganzes Set auf einmal oder hake Marker einzeln ab.',

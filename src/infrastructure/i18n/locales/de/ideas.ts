@@ -41,9 +41,9 @@ export const ideas: typeof english = {
   steps: 'Schritte',
   yourMarkers: 'Deine Marker',
   missingMarkers_one:
-    'Für diese Idee fehlt dir {{count}} Marker. Mit mehreren trockenen Schichten bekommst du dunklere Töne.',
+    'Für diese Idee fehlt dir {{count, number}} Marker. Mit mehreren trockenen Schichten bekommst du dunklere Töne.',
   missingMarkers_other:
-    'Für diese Idee fehlen dir {{count}} Marker. Mit mehreren trockenen Schichten bekommst du dunklere Töne.',
+    'Für diese Idee fehlen dir {{count, number}} Marker. Mit mehreren trockenen Schichten bekommst du dunklere Töne.',
   extraTools: {
     blender: 'Du brauchst außerdem einen farblosen Blender.',
     whitePen: 'Du brauchst außerdem einen weißen Gelstift.',

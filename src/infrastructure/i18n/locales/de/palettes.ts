@@ -56,8 +56,8 @@ export const palettes: typeof english = {
     title: 'Deine Paletten',
     searchPlaceholder: 'Name oder Marker-Code',
     noResults: 'Keine Palette hat diesen Namen oder Marker-Code.',
-    unavailableCount_one: '{{count}} fehlt oder ist eingetrocknet',
-    unavailableCount_other: '{{count}} fehlen oder sind eingetrocknet',
+    unavailableCount_one: '{{count, number}} fehlt oder ist eingetrocknet',
+    unavailableCount_other: '{{count, number}} fehlen oder sind eingetrocknet',
     empty: {
       title: 'Noch keine Paletten',
       message:
@@ -159,16 +159,16 @@ export const palettes: typeof english = {
         'Keine Farben gefunden. Jede braucht eine eigene Zeile der Form marke-serie:CODE|#RRGGBB.',
     },
     skipped: {
-      malformed_one: '{{count}} unlesbare Zeile übersprungen.',
-      malformed_other: '{{count}} unlesbare Zeilen übersprungen.',
-      duplicate_one: '{{count}} doppelte Farbe übersprungen.',
-      duplicate_other: '{{count}} doppelte Farben übersprungen.',
-      overLimit_one: '{{count}} Farbe über dem Limit von {{limit}} übersprungen.',
-      overLimit_other: '{{count}} Farben über dem Limit von {{limit}} übersprungen.',
+      malformed_one: '{{count, number}} unlesbare Zeile übersprungen.',
+      malformed_other: '{{count, number}} unlesbare Zeilen übersprungen.',
+      duplicate_one: '{{count, number}} doppelte Farbe übersprungen.',
+      duplicate_other: '{{count, number}} doppelte Farben übersprungen.',
+      overLimit_one: '{{count, number}} Farbe über dem Limit von {{limit}} übersprungen.',
+      overLimit_other: '{{count, number}} Farben über dem Limit von {{limit}} übersprungen.',
       unmatched_one:
-        '{{count}} unbekannter Code übersprungen: Du hast keinen Marker mehr als Ersatz.',
+        '{{count, number}} unbekannter Code übersprungen: Du hast keinen Marker mehr als Ersatz.',
       unmatched_other:
-        '{{count}} unbekannte Codes übersprungen: Du hast keine Marker mehr als Ersatz.',
+        '{{count, number}} unbekannte Codes übersprungen: Du hast keine Marker mehr als Ersatz.',
     },
   },
   missing: {

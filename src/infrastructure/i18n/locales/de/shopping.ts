@@ -37,8 +37,8 @@ export const shopping: typeof english = {
       close: 'Dein {{marker}} ist ähnlich, aber nicht gleich.',
       nearIdentical: 'Nur eine Nuance neben deinem {{marker}}.',
     },
-    improves_one: 'Damit triffst du {{count}} weitere Farbe besser.',
-    improves_other: 'Damit triffst du {{count}} weitere Farben besser.',
+    improves_one: 'Damit triffst du {{count, number}} weitere Farbe besser.',
+    improves_other: 'Damit triffst du {{count, number}} weitere Farben besser.',
     noMarkers: {
       title: 'Füge Marker hinzu, um Tipps zu bekommen',
       message:

@@ -50,8 +50,8 @@ export const translator: typeof english = {
     old: 'Alte Codes',
   },
   unknown: {
-    title_one: '{{count}} Code nicht erkannt',
-    title_other: '{{count}} Codes nicht erkannt',
+    title_one: '{{count, number}} Code nicht erkannt',
+    title_other: '{{count, number}} Codes nicht erkannt',
     message: 'Tippe auf einen Code und wähle den gemeinten Marker.',
     question: 'Welcher Marker ist {{code}}?',
     search: 'Im Katalog suchen',

@@ -14,8 +14,8 @@ export const backup = {
   saved: 'Backup saved',
   shareUnconfirmed: 'Check that the file arrived. Only saving to a folder updates the backup date.',
   unreadablePhotos: {
-    title_one: '{{count}} photo could not be read',
-    title_other: '{{count}} photos could not be read',
+    title_one: '{{count, number}} photo could not be read',
+    title_other: '{{count, number}} photos could not be read',
     message: 'The backup holds everything else.',
     confirm: 'Continue',
   },
@@ -29,9 +29,10 @@ export const backup = {
     title: 'Backup of {{date}}',
     message:
       'Restoring replaces everything in Nibwise on this device, settings included. It cannot be undone.',
-    lostPhotos_one: '{{count}} photo on this device is not part of this backup and will be lost.',
+    lostPhotos_one:
+      '{{count, number}} photo on this device is not part of this backup and will be lost.',
     lostPhotos_other:
-      '{{count}} photos on this device are not part of this backup and will be lost.',
+      '{{count, number}} photos on this device are not part of this backup and will be lost.',
     before: 'Now',
     after: 'After',
     row: '{{label}}: {{currentCount}} now, {{restoredCount}} after',

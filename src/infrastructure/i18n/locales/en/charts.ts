@@ -1,9 +1,9 @@
 export const charts = {
   title: 'Swatch chart',
   chartNumber: 'Chart {{number}}',
-  pageNumber: 'Page {{number}} of {{total}}',
-  pageCount_one: '{{count}} page',
-  pageCount_other: '{{count}} pages',
+  pageNumber: 'Page {{number}} of {{total, number}}',
+  pageCount_one: '{{count, number}} page',
+  pageCount_other: '{{count, number}} pages',
   preview: 'Page preview',
   previousPage: 'Previous page',
   nextPage: 'Next page',
@@ -40,7 +40,7 @@ export const charts = {
     title: 'Read a chart',
     printBlank: 'Print a blank chart',
     printedCharts: 'Your blank charts',
-    progress: '{{measured}} of {{total}} measured',
+    progress: '{{measured}} of {{total, number}} measured',
     noCharts: {
       title: 'Start with a blank chart',
       message:
@@ -71,8 +71,8 @@ export const charts = {
   review: {
     legend: 'The current colour is on the left, your ink on the right.',
     nothingRead: 'No colour could be read',
-    skipped_one: '{{count}} box skipped: {{codes}}',
-    skipped_other: '{{count}} boxes skipped: {{codes}}',
+    skipped_one: '{{count, number}} box skipped: {{codes}}',
+    skipped_other: '{{count, number}} boxes skipped: {{codes}}',
     skipReasons: {
       empty: 'Not coloured in, or too pale to tell from the paper.',
       clipped:
@@ -80,12 +80,12 @@ export const charts = {
       tooDark: 'The paper is too dark there. Take a photo in brighter light.',
       uneven: 'A shadow or stray ink covers the paper there. Take a photo in even light.',
     },
-    largeChanges_one: '{{count}} large change',
-    largeChanges_other: '{{count}} large changes',
+    largeChanges_one: '{{count, number}} large change',
+    largeChanges_other: '{{count, number}} large changes',
     largeChangeHint: 'Was it the right marker? A large change is saved only if you tick it.',
     adjust: 'Show photo',
-    save_one: 'Save {{count}} colour',
-    save_other: 'Save {{count}} colours',
+    save_one: 'Save {{count, number}} colour',
+    save_other: 'Save {{count, number}} colours',
     reading: 'Reading the colours…',
   },
 };

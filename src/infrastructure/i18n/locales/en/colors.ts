@@ -1,5 +1,5 @@
 export const colors = {
-  ownedFilter: 'Owned · {{total}}',
+  ownedFilter: 'Owned · {{total, number}}',
   editCollection: 'Add or remove markers',
   smallSwatches: 'Show small swatches',
   largeSwatches: 'Show large swatches',
@@ -9,8 +9,8 @@ export const colors = {
     code: 'By code',
     lightness: 'By lightness',
   },
-  showCount_one: 'Show {{count}} marker',
-  showCount_other: 'Show {{count}} markers',
+  showCount_one: 'Show {{count, number}} marker',
+  showCount_other: 'Show {{count, number}} markers',
   empty: {
     title: 'No markers owned yet – add some',
     message: 'Pick a whole set in a few taps, or tick markers one by one.',

@@ -39,9 +39,9 @@ export const ideas = {
   steps: 'Steps',
   yourMarkers: 'Your markers',
   missingMarkers_one:
-    'This idea uses {{count}} more marker than you have. Layer dry coats to get darker shades.',
+    'This idea uses {{count, number}} more marker than you have. Layer dry coats to get darker shades.',
   missingMarkers_other:
-    'This idea uses {{count}} more markers than you have. Layer dry coats to get darker shades.',
+    'This idea uses {{count, number}} more markers than you have. Layer dry coats to get darker shades.',
   extraTools: {
     blender: 'You also need a colourless blender.',
     whitePen: 'You also need a white gel pen.',

@@ -54,8 +54,8 @@ export const palettes = {
     title: 'Your palettes',
     searchPlaceholder: 'Name or marker code',
     noResults: 'No palette has that name or marker code.',
-    unavailableCount_one: '{{count}} not owned or dried out',
-    unavailableCount_other: '{{count}} not owned or dried out',
+    unavailableCount_one: '{{count, number}} not owned or dried out',
+    unavailableCount_other: '{{count, number}} not owned or dried out',
     empty: {
       title: 'No palettes yet',
       message:
@@ -155,14 +155,16 @@ export const palettes = {
       noColors: 'No colours found. Each needs its own line, written as brand-series:CODE|#RRGGBB.',
     },
     skipped: {
-      malformed_one: '{{count}} unreadable line skipped.',
-      malformed_other: '{{count}} unreadable lines skipped.',
-      duplicate_one: '{{count}} repeated colour skipped.',
-      duplicate_other: '{{count}} repeated colours skipped.',
-      overLimit_one: '{{count}} colour past the limit of {{limit}} skipped.',
-      overLimit_other: '{{count}} colours past the limit of {{limit}} skipped.',
-      unmatched_one: '{{count}} unknown code skipped: you have no marker left to use for it.',
-      unmatched_other: '{{count}} unknown codes skipped: you have no markers left to use for them.',
+      malformed_one: '{{count, number}} unreadable line skipped.',
+      malformed_other: '{{count, number}} unreadable lines skipped.',
+      duplicate_one: '{{count, number}} repeated colour skipped.',
+      duplicate_other: '{{count, number}} repeated colours skipped.',
+      overLimit_one: '{{count, number}} colour past the limit of {{limit}} skipped.',
+      overLimit_other: '{{count, number}} colours past the limit of {{limit}} skipped.',
+      unmatched_one:
+        '{{count, number}} unknown code skipped: you have no marker left to use for it.',
+      unmatched_other:
+        '{{count, number}} unknown codes skipped: you have no markers left to use for them.',
     },
   },
   missing: {

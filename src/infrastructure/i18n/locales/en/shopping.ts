@@ -35,8 +35,8 @@ export const shopping = {
       close: 'Your {{marker}} is close, but not the same.',
       nearIdentical: 'Only a small step from your {{marker}}.',
     },
-    improves_one: 'Gets you closer to {{count}} more colour.',
-    improves_other: 'Gets you closer to {{count}} more colours.',
+    improves_one: 'Gets you closer to {{count, number}} more colour.',
+    improves_other: 'Gets you closer to {{count, number}} more colours.',
     noMarkers: {
       title: 'Add markers to get suggestions',
       message: 'Nibwise looks at what you own and finds the colours that would add the most.',

@@ -48,8 +48,8 @@ export const translator = {
     old: 'Old codes',
   },
   unknown: {
-    title_one: '{{count}} code not recognised',
-    title_other: '{{count}} codes not recognised',
+    title_one: '{{count, number}} code not recognised',
+    title_other: '{{count, number}} codes not recognised',
     message: 'Tap a code to say which marker it means.',
     question: 'Which marker is {{code}}?',
     search: 'Search the catalogue',

@@ -17,8 +17,8 @@ export const backup: typeof english = {
   shareUnconfirmed:
     'Comprueba que el archivo ha llegado. La fecha solo cambia al guardar en una carpeta.',
   unreadablePhotos: {
-    title_one: 'No se pudo leer {{count}} foto',
-    title_other: 'No se pudieron leer {{count}} fotos',
+    title_one: 'No se pudo leer {{count, number}} foto',
+    title_other: 'No se pudieron leer {{count, number}} fotos',
     message: 'La copia contiene todo lo demás.',
     confirm: 'Continuar',
   },
@@ -32,8 +32,10 @@ export const backup: typeof english = {
     title: 'Copia del {{date}}',
     message:
       'Al restaurar se sustituye todo lo que hay en Nibwise en este dispositivo, incluidos los ajustes. No se puede deshacer.',
-    lostPhotos_one: '{{count}} foto de este dispositivo no está en esta copia y se perderá.',
-    lostPhotos_other: '{{count}} fotos de este dispositivo no están en esta copia y se perderán.',
+    lostPhotos_one:
+      '{{count, number}} foto de este dispositivo no está en esta copia y se perderá.',
+    lostPhotos_other:
+      '{{count, number}} fotos de este dispositivo no están en esta copia y se perderán.',
     before: 'Ahora',
     after: 'Después',
     row: '{{label}}: {{currentCount}} ahora, {{restoredCount}} después',

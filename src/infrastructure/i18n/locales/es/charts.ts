@@ -3,9 +3,9 @@ import type { charts as english } from '../en/charts';
 export const charts: typeof english = {
   title: 'Carta de colores',
   chartNumber: 'Carta {{number}}',
-  pageNumber: 'Página {{number}} de {{total}}',
-  pageCount_one: '{{count}} página',
-  pageCount_other: '{{count}} páginas',
+  pageNumber: 'Página {{number}} de {{total, number}}',
+  pageCount_one: '{{count, number}} página',
+  pageCount_other: '{{count, number}} páginas',
   preview: 'Vista previa de la página',
   previousPage: 'Página anterior',
   nextPage: 'Página siguiente',
@@ -43,7 +43,7 @@ export const charts: typeof english = {
     title: 'Leer una carta',
     printBlank: 'Imprimir una carta en blanco',
     printedCharts: 'Tus cartas en blanco',
-    progress: 'Medidos: {{measured}} de {{total}}',
+    progress: 'Medidos: {{measured}} de {{total, number}}',
     noCharts: {
       title: 'Empieza con una carta en blanco',
       message:
@@ -74,8 +74,8 @@ export const charts: typeof english = {
   review: {
     legend: 'A la izquierda, el color actual; a la derecha, tu tinta.',
     nothingRead: 'No se pudo leer ningún color',
-    skipped_one: '{{count}} casilla omitida: {{codes}}',
-    skipped_other: '{{count}} casillas omitidas: {{codes}}',
+    skipped_one: '{{count, number}} casilla omitida: {{codes}}',
+    skipped_other: '{{count, number}} casillas omitidas: {{codes}}',
     skipReasons: {
       empty: 'Sin colorear, o tinta demasiado clara para distinguirla del papel.',
       clipped:
@@ -83,12 +83,12 @@ export const charts: typeof english = {
       tooDark: 'Ahí el papel está demasiado oscuro. Haz una foto con más luz.',
       uneven: 'Ahí una sombra o una mancha cubre el papel. Haz una foto con luz uniforme.',
     },
-    largeChanges_one: '{{count}} cambio grande',
-    largeChanges_other: '{{count}} cambios grandes',
+    largeChanges_one: '{{count, number}} cambio grande',
+    largeChanges_other: '{{count, number}} cambios grandes',
     largeChangeHint: '¿Era el rotulador correcto? Un cambio grande solo se guarda si lo marcas.',
     adjust: 'Ver foto',
-    save_one: 'Guardar {{count}} color',
-    save_other: 'Guardar {{count}} colores',
+    save_one: 'Guardar {{count, number}} color',
+    save_other: 'Guardar {{count, number}} colores',
     reading: 'Leyendo los colores…',
   },
 };

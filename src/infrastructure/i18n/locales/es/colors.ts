@@ -1,7 +1,7 @@
 import type { colors as english } from '../en/colors';
 
 export const colors: typeof english = {
-  ownedFilter: 'Míos · {{total}}',
+  ownedFilter: 'Míos · {{total, number}}',
   editCollection: 'Añadir o quitar rotuladores',
   smallSwatches: 'Mostrar muestras pequeñas',
   largeSwatches: 'Mostrar muestras grandes',
@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Por código',
     lightness: 'Por luminosidad',
   },
-  showCount_one: 'Mostrar {{count}}',
-  showCount_other: 'Mostrar {{count}}',
+  showCount_one: 'Mostrar {{count, number}}',
+  showCount_other: 'Mostrar {{count, number}}',
   empty: {
     title: 'Aún no tienes rotuladores: añade algunos',
     message: 'Elige un set entero con unos toques o marca los rotuladores uno por uno.',

@@ -41,9 +41,9 @@ export const ideas: typeof english = {
   steps: 'Pasos',
   yourMarkers: 'Tus rotuladores',
   missingMarkers_one:
-    'Te falta {{count}} rotulador para esta idea. Superpón capas en seco para oscurecer.',
+    'Te falta {{count, number}} rotulador para esta idea. Superpón capas en seco para oscurecer.',
   missingMarkers_other:
-    'Te faltan {{count}} rotuladores para esta idea. Superpón capas en seco para oscurecer.',
+    'Te faltan {{count, number}} rotuladores para esta idea. Superpón capas en seco para oscurecer.',
   extraTools: {
     blender: 'También necesitas un mezclador incoloro.',
     whitePen: 'También necesitas un bolígrafo de gel blanco.',

@@ -56,8 +56,8 @@ export const palettes: typeof english = {
     title: 'Tus paletas',
     searchPlaceholder: 'Nombre o código de rotulador',
     noResults: 'Ninguna paleta tiene ese nombre ni ese código.',
-    unavailableCount_one: '{{count}} te falta o está seco',
-    unavailableCount_other: '{{count}} te faltan o están secos',
+    unavailableCount_one: '{{count, number}} te falta o está seco',
+    unavailableCount_other: '{{count, number}} te faltan o están secos',
     empty: {
       title: 'Aún no hay paletas',
       message: 'Empieza con una armonía, una escena o una foto. Cada color será un rotulador tuyo.',
@@ -158,16 +158,16 @@ export const palettes: typeof english = {
       noColors: 'No hay colores. Cada uno va en su propia línea, como marca-serie:CÓDIGO|#RRGGBB.',
     },
     skipped: {
-      malformed_one: 'Se omite {{count}} línea ilegible.',
-      malformed_other: 'Se omiten {{count}} líneas ilegibles.',
-      duplicate_one: 'Se omite {{count}} color repetido.',
-      duplicate_other: 'Se omiten {{count}} colores repetidos.',
-      overLimit_one: 'Se omite {{count}} color que supera el límite de {{limit}}.',
-      overLimit_other: 'Se omiten {{count}} colores que superan el límite de {{limit}}.',
+      malformed_one: 'Se omite {{count, number}} línea ilegible.',
+      malformed_other: 'Se omiten {{count, number}} líneas ilegibles.',
+      duplicate_one: 'Se omite {{count, number}} color repetido.',
+      duplicate_other: 'Se omiten {{count, number}} colores repetidos.',
+      overLimit_one: 'Se omite {{count, number}} color que supera el límite de {{limit}}.',
+      overLimit_other: 'Se omiten {{count, number}} colores que superan el límite de {{limit}}.',
       unmatched_one:
-        'Se omite {{count}} código desconocido: no te queda ningún rotulador que lo sustituya.',
+        'Se omite {{count, number}} código desconocido: no te queda ningún rotulador que lo sustituya.',
       unmatched_other:
-        'Se omiten {{count}} códigos desconocidos: no te quedan rotuladores que los sustituyan.',
+        'Se omiten {{count, number}} códigos desconocidos: no te quedan rotuladores que los sustituyan.',
     },
   },
   missing: {

@@ -37,8 +37,8 @@ export const shopping: typeof english = {
       close: 'Tu {{marker}} se parece, pero no es igual.',
       nearIdentical: 'Apenas se diferencia de tu {{marker}}.',
     },
-    improves_one: 'Te acerca a {{count}} color más.',
-    improves_other: 'Te acerca a {{count}} colores más.',
+    improves_one: 'Te acerca a {{count, number}} color más.',
+    improves_other: 'Te acerca a {{count, number}} colores más.',
     noMarkers: {
       title: 'Añade rotuladores para ver sugerencias',
       message: 'Nibwise mira lo que tienes y busca los colores que más aportarían.',

@@ -50,8 +50,8 @@ export const translator: typeof english = {
     old: 'Códigos antiguos',
   },
   unknown: {
-    title_one: '{{count}} código sin reconocer',
-    title_other: '{{count}} códigos sin reconocer',
+    title_one: '{{count, number}} código sin reconocer',
+    title_other: '{{count, number}} códigos sin reconocer',
     message: 'Toca un código para indicar qué rotulador es.',
     question: '¿Qué rotulador es {{code}}?',
     search: 'Buscar en el catálogo',

@@ -17,8 +17,8 @@ export const backup: typeof english = {
   shareUnconfirmed:
     'Vérifiez que le fichier est arrivé. Seul l’enregistrement dans un dossier met la date à jour.',
   unreadablePhotos: {
-    title_one: '{{count}} photo est illisible',
-    title_other: '{{count}} photos sont illisibles',
+    title_one: '{{count, number}} photo est illisible',
+    title_other: '{{count, number}} photos sont illisibles',
     message: 'La sauvegarde contient tout le reste.',
     confirm: 'Continuer',
   },
@@ -33,9 +33,9 @@ export const backup: typeof english = {
     message:
       'La restauration remplace tout le contenu de Nibwise sur cet appareil, réglages compris. Elle est irréversible.',
     lostPhotos_one:
-      '{{count}} photo de cet appareil n’est pas dans cette sauvegarde et sera perdue.',
+      '{{count, number}} photo de cet appareil n’est pas dans cette sauvegarde et sera perdue.',
     lostPhotos_other:
-      '{{count}} photos de cet appareil ne sont pas dans cette sauvegarde et seront perdues.',
+      '{{count, number}} photos de cet appareil ne sont pas dans cette sauvegarde et seront perdues.',
     before: 'Avant',
     after: 'Après',
     row: '{{label}} : {{currentCount}} avant, {{restoredCount}} après',

@@ -3,9 +3,9 @@ import type { charts as english } from '../en/charts';
 export const charts: typeof english = {
   title: 'Nuancier',
   chartNumber: 'Nuancier {{number}}',
-  pageNumber: 'Page {{number}} sur {{total}}',
-  pageCount_one: '{{count}} page',
-  pageCount_other: '{{count}} pages',
+  pageNumber: 'Page {{number}} sur {{total, number}}',
+  pageCount_one: '{{count, number}} page',
+  pageCount_other: '{{count, number}} pages',
   preview: 'Aperçu de la page',
   previousPage: 'Page précédente',
   nextPage: 'Page suivante',
@@ -43,7 +43,7 @@ export const charts: typeof english = {
     title: 'Scanner un nuancier',
     printBlank: 'Imprimer un nuancier vierge',
     printedCharts: 'Vos nuanciers vierges',
-    progress: 'Mesures : {{measured}} sur {{total}}',
+    progress: 'Mesures : {{measured}} sur {{total, number}}',
     noCharts: {
       title: 'Commencez par un nuancier vierge',
       message:
@@ -74,8 +74,8 @@ export const charts: typeof english = {
   review: {
     legend: 'À gauche la couleur actuelle, à droite votre encre.',
     nothingRead: 'Aucune couleur n’a pu être lue',
-    skipped_one: '{{count}} case ignorée : {{codes}}',
-    skipped_other: '{{count}} cases ignorées : {{codes}}',
+    skipped_one: '{{count, number}} case ignorée : {{codes}}',
+    skipped_other: '{{count, number}} cases ignorées : {{codes}}',
     skipReasons: {
       empty: 'Pas d’encre, ou une encre trop pâle pour la distinguer du papier.',
       clipped:
@@ -84,13 +84,13 @@ export const charts: typeof english = {
       uneven:
         'Une ombre ou une bavure y couvre le papier. Prenez une photo sous une lumière uniforme.',
     },
-    largeChanges_one: '{{count}} écart important',
-    largeChanges_other: '{{count}} écarts importants',
+    largeChanges_one: '{{count, number}} écart important',
+    largeChanges_other: '{{count, number}} écarts importants',
     largeChangeHint:
       'Était-ce le bon marqueur ? Un écart important n’est enregistré que si vous le cochez.',
     adjust: 'Photo',
-    save_one: 'Valider {{count}} couleur',
-    save_other: 'Valider {{count}} couleurs',
+    save_one: 'Valider {{count, number}} couleur',
+    save_other: 'Valider {{count, number}} couleurs',
     reading: 'Lecture des couleurs…',
   },
 };

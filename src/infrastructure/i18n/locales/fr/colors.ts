@@ -1,7 +1,7 @@
 import type { colors as english } from '../en/colors';
 
 export const colors: typeof english = {
-  ownedFilter: 'Les miens · {{total}}',
+  ownedFilter: 'Les miens · {{total, number}}',
   editCollection: 'Ajouter ou retirer des marqueurs',
   smallSwatches: 'Afficher de petits échantillons',
   largeSwatches: 'Afficher de grands échantillons',
@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Par code',
     lightness: 'Par clarté',
   },
-  showCount_one: 'Afficher ({{count}})',
-  showCount_other: 'Afficher ({{count}})',
+  showCount_one: 'Afficher ({{count, number}})',
+  showCount_other: 'Afficher ({{count, number}})',
   empty: {
     title: 'Aucun marqueur pour l’instant – ajoutez-en',
     message: 'Choisissez un coffret entier en quelques gestes, ou cochez les marqueurs un à un.',

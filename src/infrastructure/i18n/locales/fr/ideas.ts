@@ -41,9 +41,9 @@ export const ideas: typeof english = {
   steps: 'Étapes',
   yourMarkers: 'Vos marqueurs',
   missingMarkers_one:
-    'Il vous manque {{count}} marqueur pour cette idée. Superposez les couches à sec pour foncer.',
+    'Il vous manque {{count, number}} marqueur pour cette idée. Superposez les couches à sec pour foncer.',
   missingMarkers_other:
-    'Il vous manque {{count}} marqueurs pour cette idée. Superposez les couches à sec pour foncer.',
+    'Il vous manque {{count, number}} marqueurs pour cette idée. Superposez les couches à sec pour foncer.',
   extraTools: {
     blender: 'Il vous faut aussi un blender incolore.',
     whitePen: 'Il vous faut aussi un stylo gel blanc.',

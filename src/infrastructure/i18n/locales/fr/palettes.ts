@@ -56,8 +56,8 @@ export const palettes: typeof english = {
     title: 'Vos palettes',
     searchPlaceholder: 'Nom ou code de marqueur',
     noResults: 'Aucune palette n’a ce nom ou ce code de marqueur.',
-    unavailableCount_one: '{{count}} manquant ou sec',
-    unavailableCount_other: '{{count}} manquants ou secs',
+    unavailableCount_one: '{{count, number}} manquant ou sec',
+    unavailableCount_other: '{{count, number}} manquants ou secs',
     empty: {
       title: 'Pas encore de palette',
       message:
@@ -160,16 +160,16 @@ export const palettes: typeof english = {
         'Aucune couleur trouvée. Il faut une ligne par couleur : marque-gamme:CODE|#RRGGBB.',
     },
     skipped: {
-      malformed_one: '{{count}} ligne illisible ignorée.',
-      malformed_other: '{{count}} lignes illisibles ignorées.',
-      duplicate_one: '{{count}} couleur en double ignorée.',
-      duplicate_other: '{{count}} couleurs en double ignorées.',
-      overLimit_one: '{{count}} couleur au-delà de la limite de {{limit}} ignorée.',
-      overLimit_other: '{{count}} couleurs au-delà de la limite de {{limit}} ignorées.',
+      malformed_one: '{{count, number}} ligne illisible ignorée.',
+      malformed_other: '{{count, number}} lignes illisibles ignorées.',
+      duplicate_one: '{{count, number}} couleur en double ignorée.',
+      duplicate_other: '{{count, number}} couleurs en double ignorées.',
+      overLimit_one: '{{count, number}} couleur au-delà de la limite de {{limit}} ignorée.',
+      overLimit_other: '{{count, number}} couleurs au-delà de la limite de {{limit}} ignorées.',
       unmatched_one:
-        '{{count}} code inconnu ignoré : il ne vous reste aucun marqueur pour le remplacer.',
+        '{{count, number}} code inconnu ignoré : il ne vous reste aucun marqueur pour le remplacer.',
       unmatched_other:
-        '{{count}} codes inconnus ignorés : il ne vous reste aucun marqueur pour les remplacer.',
+        '{{count, number}} codes inconnus ignorés : il ne vous reste aucun marqueur pour les remplacer.',
     },
   },
   missing: {

@@ -37,8 +37,8 @@ export const shopping: typeof english = {
       close: 'Votre {{marker}} est proche, sans être identique.',
       nearIdentical: 'À une nuance près de votre {{marker}}.',
     },
-    improves_one: 'Vous rapproche de {{count}} autre couleur.',
-    improves_other: 'Vous rapproche de {{count}} autres couleurs.',
+    improves_one: 'Vous rapproche de {{count, number}} autre couleur.',
+    improves_other: 'Vous rapproche de {{count, number}} autres couleurs.',
     noMarkers: {
       title: 'Ajoutez des marqueurs pour obtenir des suggestions',
       message:

@@ -52,8 +52,8 @@ export const translator: typeof english = {
     old: 'Anciens codes',
   },
   unknown: {
-    title_one: '{{count}} code non reconnu',
-    title_other: '{{count}} codes non reconnus',
+    title_one: '{{count, number}} code non reconnu',
+    title_other: '{{count, number}} codes non reconnus',
     message: 'Touchez un code pour indiquer son marqueur.',
     question: 'À quel marqueur correspond {{code}} ?',
     search: 'Chercher dans le catalogue',

@@ -17,8 +17,8 @@ export const backup: typeof english = {
   shareUnconfirmed:
     'Controlla che il file sia arrivato. La data cambia solo salvando in una cartella.',
   unreadablePhotos: {
-    title_one: 'Impossibile leggere {{count}} foto',
-    title_other: 'Impossibile leggere {{count}} foto',
+    title_one: 'Impossibile leggere {{count, number}} foto',
+    title_other: 'Impossibile leggere {{count, number}} foto',
     message: 'Il backup contiene tutto il resto.',
     confirm: 'Continua',
   },
@@ -32,9 +32,10 @@ export const backup: typeof english = {
     title: 'Backup del {{date}}',
     message:
       'Il ripristino sostituisce tutto il contenuto di Nibwise su questo dispositivo, impostazioni incluse. Non si può annullare.',
-    lostPhotos_one: '{{count}} foto su questo dispositivo non è in questo backup e andrà persa.',
+    lostPhotos_one:
+      '{{count, number}} foto su questo dispositivo non è in questo backup e andrà persa.',
     lostPhotos_other:
-      '{{count}} foto su questo dispositivo non sono in questo backup e andranno perse.',
+      '{{count, number}} foto su questo dispositivo non sono in questo backup e andranno perse.',
     before: 'Ora',
     after: 'Dopo',
     row: '{{label}}: {{currentCount}} ora, {{restoredCount}} dopo',

@@ -3,9 +3,9 @@ import type { charts as english } from '../en/charts';
 export const charts: typeof english = {
   title: 'Cartella colori',
   chartNumber: 'Cartella {{number}}',
-  pageNumber: 'Pagina {{number}} di {{total}}',
-  pageCount_one: '{{count}} pagina',
-  pageCount_other: '{{count}} pagine',
+  pageNumber: 'Pagina {{number}} di {{total, number}}',
+  pageCount_one: '{{count, number}} pagina',
+  pageCount_other: '{{count, number}} pagine',
   preview: 'Anteprima della pagina',
   previousPage: 'Pagina precedente',
   nextPage: 'Pagina successiva',
@@ -43,7 +43,7 @@ export const charts: typeof english = {
     title: 'Leggi cartella colori',
     printBlank: 'Stampa una cartella vuota',
     printedCharts: 'Le tue cartelle vuote',
-    progress: 'Misurati: {{measured}} su {{total}}',
+    progress: 'Misurati: {{measured}} su {{total, number}}',
     noCharts: {
       title: 'Inizia da una cartella colori vuota',
       message:
@@ -74,8 +74,8 @@ export const charts: typeof english = {
   review: {
     legend: 'A sinistra il colore attuale, a destra il tuo inchiostro.',
     nothingRead: 'Nessun colore leggibile',
-    skipped_one: '{{count}} casella saltata: {{codes}}',
-    skipped_other: '{{count}} caselle saltate: {{codes}}',
+    skipped_one: '{{count, number}} casella saltata: {{codes}}',
+    skipped_other: '{{count, number}} caselle saltate: {{codes}}',
     skipReasons: {
       empty: 'Senza inchiostro, o troppo chiaro per distinguerlo dalla carta.',
       clipped:
@@ -83,13 +83,13 @@ export const charts: typeof english = {
       tooDark: 'Lì la carta è troppo scura. Scatta una foto con più luce.',
       uneven: 'Lì un’ombra o una sbavatura copre la carta. Scatta una foto con luce uniforme.',
     },
-    largeChanges_one: '{{count}} grande differenza',
-    largeChanges_other: '{{count}} grandi differenze',
+    largeChanges_one: '{{count, number}} grande differenza',
+    largeChanges_other: '{{count, number}} grandi differenze',
     largeChangeHint:
       'Era il pennarello giusto? Una grande differenza si salva solo se la selezioni.',
     adjust: 'Vedi foto',
-    save_one: 'Salva {{count}} colore',
-    save_other: 'Salva {{count}} colori',
+    save_one: 'Salva {{count, number}} colore',
+    save_other: 'Salva {{count, number}} colori',
     reading: 'Lettura dei colori…',
   },
 };

@@ -1,7 +1,7 @@
 import type { colors as english } from '../en/colors';
 
 export const colors: typeof english = {
-  ownedFilter: 'I miei · {{total}}',
+  ownedFilter: 'I miei · {{total, number}}',
   editCollection: 'Aggiungi o rimuovi pennarelli',
   smallSwatches: 'Mostra campioni piccoli',
   largeSwatches: 'Mostra campioni grandi',
@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Per codice',
     lightness: 'Per luminosità',
   },
-  showCount_one: 'Mostra ({{count}})',
-  showCount_other: 'Mostra ({{count}})',
+  showCount_one: 'Mostra ({{count, number}})',
+  showCount_other: 'Mostra ({{count, number}})',
   empty: {
     title: 'Ancora nessun pennarello – aggiungine qualcuno',
     message: 'Scegli un set intero in pochi tocchi o spunta i pennarelli uno a uno.',

@@ -41,9 +41,9 @@ export const ideas: typeof english = {
   steps: 'Passaggi',
   yourMarkers: 'I tuoi pennarelli',
   missingMarkers_one:
-    'Per questa idea ti manca {{count}} pennarello. Sovrapponi strati asciutti per scurire.',
+    'Per questa idea ti manca {{count, number}} pennarello. Sovrapponi strati asciutti per scurire.',
   missingMarkers_other:
-    'Per questa idea ti mancano {{count}} pennarelli. Sovrapponi strati asciutti per scurire.',
+    'Per questa idea ti mancano {{count, number}} pennarelli. Sovrapponi strati asciutti per scurire.',
   extraTools: {
     blender: 'Ti serve anche un blender incolore.',
     whitePen: 'Ti serve anche una penna gel bianca.',

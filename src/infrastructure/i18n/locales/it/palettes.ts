@@ -56,8 +56,8 @@ export const palettes: typeof english = {
     title: 'Le tue palette',
     searchPlaceholder: 'Nome o codice del pennarello',
     noResults: 'Nessuna palette ha questo nome o codice.',
-    unavailableCount_one: '{{count}} mancante o secco',
-    unavailableCount_other: '{{count}} mancanti o secchi',
+    unavailableCount_one: '{{count, number}} mancante o secco',
+    unavailableCount_other: '{{count, number}} mancanti o secchi',
     empty: {
       title: 'Ancora nessuna palette',
       message: 'Parti da uno schema, una scena o una foto. Ogni colore sarà un tuo pennarello.',
@@ -156,16 +156,16 @@ export const palettes: typeof english = {
       noColors: 'Nessun colore trovato. Ognuno va su una riga, come marca-serie:CODICE|#RRGGBB.',
     },
     skipped: {
-      malformed_one: '{{count}} riga illeggibile saltata.',
-      malformed_other: '{{count}} righe illeggibili saltate.',
-      duplicate_one: '{{count}} colore ripetuto saltato.',
-      duplicate_other: '{{count}} colori ripetuti saltati.',
-      overLimit_one: '{{count}} colore oltre il limite di {{limit}} saltato.',
-      overLimit_other: '{{count}} colori oltre il limite di {{limit}} saltati.',
+      malformed_one: '{{count, number}} riga illeggibile saltata.',
+      malformed_other: '{{count, number}} righe illeggibili saltate.',
+      duplicate_one: '{{count, number}} colore ripetuto saltato.',
+      duplicate_other: '{{count, number}} colori ripetuti saltati.',
+      overLimit_one: '{{count, number}} colore oltre il limite di {{limit}} saltato.',
+      overLimit_other: '{{count, number}} colori oltre il limite di {{limit}} saltati.',
       unmatched_one:
-        '{{count}} codice sconosciuto saltato: non ti restano pennarelli per sostituirlo.',
+        '{{count, number}} codice sconosciuto saltato: non ti restano pennarelli per sostituirlo.',
       unmatched_other:
-        '{{count}} codici sconosciuti saltati: non ti restano pennarelli per sostituirli.',
+        '{{count, number}} codici sconosciuti saltati: non ti restano pennarelli per sostituirli.',
     },
   },
   missing: {

@@ -38,7 +38,7 @@ export const shopping: typeof english = {
       nearIdentical: 'Si distingue appena dal tuo {{marker}}.',
     },
     improves_one: 'Ti avvicina a un altro colore.',
-    improves_other: 'Ti avvicina ad altri {{count}} colori.',
+    improves_other: 'Ti avvicina ad altri {{count, number}} colori.',
     noMarkers: {
       title: 'Aggiungi pennarelli per avere consigli',
       message: 'Nibwise guarda cosa possiedi e trova i colori che aggiungerebbero di più.',

@@ -50,8 +50,8 @@ export const translator: typeof english = {
     old: 'Codici vecchi',
   },
   unknown: {
-    title_one: '{{count}} codice non riconosciuto',
-    title_other: '{{count}} codici non riconosciuti',
+    title_one: '{{count, number}} codice non riconosciuto',
+    title_other: '{{count, number}} codici non riconosciuti',
     message: 'Tocca un codice per indicare il pennarello.',
     question: 'Quale pennarello è {{code}}?',
     search: 'Cerca nel catalogo',

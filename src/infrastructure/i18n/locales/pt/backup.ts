@@ -16,8 +16,8 @@ export const backup: typeof english = {
   saved: 'Backup salvo',
   shareUnconfirmed: 'Confira se o arquivo chegou. A data só muda ao salvar em uma pasta.',
   unreadablePhotos: {
-    title_one: 'Não foi possível ler {{count}} foto',
-    title_other: 'Não foi possível ler {{count}} fotos',
+    title_one: 'Não foi possível ler {{count, number}} foto',
+    title_other: 'Não foi possível ler {{count, number}} fotos',
     message: 'O backup contém todo o resto.',
     confirm: 'Continuar',
   },
@@ -31,8 +31,9 @@ export const backup: typeof english = {
     title: 'Backup de {{date}}',
     message:
       'A restauração substitui tudo no Nibwise neste aparelho, inclusive os ajustes. Não é possível desfazer.',
-    lostPhotos_one: '{{count}} foto deste aparelho não está neste backup e será perdida.',
-    lostPhotos_other: '{{count}} fotos deste aparelho não estão neste backup e serão perdidas.',
+    lostPhotos_one: '{{count, number}} foto deste aparelho não está neste backup e será perdida.',
+    lostPhotos_other:
+      '{{count, number}} fotos deste aparelho não estão neste backup e serão perdidas.',
     before: 'Agora',
     after: 'Depois',
     row: '{{label}}: {{currentCount}} agora, {{restoredCount}} depois',

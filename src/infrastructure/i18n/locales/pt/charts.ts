@@ -3,9 +3,9 @@ import type { charts as english } from '../en/charts';
 export const charts: typeof english = {
   title: 'Cartela de cores',
   chartNumber: 'Cartela {{number}}',
-  pageNumber: 'Página {{number}} de {{total}}',
-  pageCount_one: '{{count}} página',
-  pageCount_other: '{{count}} páginas',
+  pageNumber: 'Página {{number}} de {{total, number}}',
+  pageCount_one: '{{count, number}} página',
+  pageCount_other: '{{count, number}} páginas',
   preview: 'Prévia da página',
   previousPage: 'Página anterior',
   nextPage: 'Próxima página',
@@ -43,7 +43,7 @@ export const charts: typeof english = {
     title: 'Ler uma cartela',
     printBlank: 'Imprimir cartela em branco',
     printedCharts: 'Suas cartelas em branco',
-    progress: 'Medidas: {{measured}} de {{total}}',
+    progress: 'Medidas: {{measured}} de {{total, number}}',
     noCharts: {
       title: 'Comece com uma cartela em branco',
       message:
@@ -74,8 +74,8 @@ export const charts: typeof english = {
   review: {
     legend: 'À esquerda, a cor atual; à direita, sua tinta.',
     nothingRead: 'Nenhuma cor pôde ser lida',
-    skipped_one: '{{count}} quadrado ignorado: {{codes}}',
-    skipped_other: '{{count}} quadrados ignorados: {{codes}}',
+    skipped_one: '{{count, number}} quadrado ignorado: {{codes}}',
+    skipped_other: '{{count, number}} quadrados ignorados: {{codes}}',
     skipReasons: {
       empty: 'Sem tinta, ou tinta clara demais para distinguir do papel.',
       clipped:
@@ -83,12 +83,12 @@ export const charts: typeof english = {
       tooDark: 'O papel está escuro demais ali. Tire uma foto com mais luz.',
       uneven: 'Uma sombra ou mancha cobre o papel ali. Tire uma foto com luz uniforme.',
     },
-    largeChanges_one: '{{count}} mudança grande',
-    largeChanges_other: '{{count}} mudanças grandes',
+    largeChanges_one: '{{count, number}} mudança grande',
+    largeChanges_other: '{{count, number}} mudanças grandes',
     largeChangeHint: 'Era o marcador certo? Uma mudança grande só é salva se você a marcar.',
     adjust: 'Ver foto',
-    save_one: 'Salvar {{count}} cor',
-    save_other: 'Salvar {{count}} cores',
+    save_one: 'Salvar {{count, number}} cor',
+    save_other: 'Salvar {{count, number}} cores',
     reading: 'Lendo as cores…',
   },
 };

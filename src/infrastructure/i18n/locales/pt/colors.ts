@@ -1,7 +1,7 @@
 import type { colors as english } from '../en/colors';
 
 export const colors: typeof english = {
-  ownedFilter: 'Meus · {{total}}',
+  ownedFilter: 'Meus · {{total, number}}',
   editCollection: 'Adicionar ou remover marcadores',
   smallSwatches: 'Mostrar amostras pequenas',
   largeSwatches: 'Mostrar amostras grandes',
@@ -11,8 +11,8 @@ export const colors: typeof english = {
     code: 'Por código',
     lightness: 'Por luminosidade',
   },
-  showCount_one: 'Mostrar {{count}}',
-  showCount_other: 'Mostrar {{count}}',
+  showCount_one: 'Mostrar {{count, number}}',
+  showCount_other: 'Mostrar {{count, number}}',
   empty: {
     title: 'Nenhum marcador ainda – adicione alguns',
     message: 'Escolha um kit inteiro com poucos toques ou marque um por um.',

@@ -41,9 +41,9 @@ export const ideas: typeof english = {
   steps: 'Etapas',
   yourMarkers: 'Seus marcadores',
   missingMarkers_one:
-    'Falta {{count}} marcador para esta ideia. Sobreponha camadas secas para escurecer.',
+    'Falta {{count, number}} marcador para esta ideia. Sobreponha camadas secas para escurecer.',
   missingMarkers_other:
-    'Faltam {{count}} marcadores para esta ideia. Sobreponha camadas secas para escurecer.',
+    'Faltam {{count, number}} marcadores para esta ideia. Sobreponha camadas secas para escurecer.',
   extraTools: {
     blender: 'Você também precisa de um blender incolor.',
     whitePen: 'Você também precisa de uma caneta gel branca.',

@@ -56,8 +56,8 @@ export const palettes: typeof english = {
     title: 'Suas paletas',
     searchPlaceholder: 'Nome ou código do marcador',
     noResults: 'Nenhuma paleta tem esse nome ou código.',
-    unavailableCount_one: '{{count}} em falta ou seco',
-    unavailableCount_other: '{{count}} em falta ou secos',
+    unavailableCount_one: '{{count, number}} em falta ou seco',
+    unavailableCount_other: '{{count, number}} em falta ou secos',
     empty: {
       title: 'Ainda não há paletas',
       message: 'Comece com uma harmonia, uma cena ou uma foto. Cada cor será um marcador seu.',
@@ -157,16 +157,16 @@ export const palettes: typeof english = {
         'Nenhuma cor encontrada. Cada uma vai em sua linha, como marca-série:CÓDIGO|#RRGGBB.',
     },
     skipped: {
-      malformed_one: '{{count}} linha ilegível ignorada.',
-      malformed_other: '{{count}} linhas ilegíveis ignoradas.',
-      duplicate_one: '{{count}} cor repetida ignorada.',
-      duplicate_other: '{{count}} cores repetidas ignoradas.',
-      overLimit_one: '{{count}} cor acima do limite de {{limit}} ignorada.',
-      overLimit_other: '{{count}} cores acima do limite de {{limit}} ignoradas.',
+      malformed_one: '{{count, number}} linha ilegível ignorada.',
+      malformed_other: '{{count, number}} linhas ilegíveis ignoradas.',
+      duplicate_one: '{{count, number}} cor repetida ignorada.',
+      duplicate_other: '{{count, number}} cores repetidas ignoradas.',
+      overLimit_one: '{{count, number}} cor acima do limite de {{limit}} ignorada.',
+      overLimit_other: '{{count, number}} cores acima do limite de {{limit}} ignoradas.',
       unmatched_one:
-        '{{count}} código desconhecido ignorado: não sobrou marcador para substituí-lo.',
+        '{{count, number}} código desconhecido ignorado: não sobrou marcador para substituí-lo.',
       unmatched_other:
-        '{{count}} códigos desconhecidos ignorados: não sobraram marcadores para substituí-los.',
+        '{{count, number}} códigos desconhecidos ignorados: não sobraram marcadores para substituí-los.',
     },
   },
   missing: {

@@ -37,8 +37,8 @@ export const shopping: typeof english = {
       close: 'Seu {{marker}} é parecido, mas não igual.',
       nearIdentical: 'Pouco diferente do seu {{marker}}.',
     },
-    improves_one: 'Aproxima você de mais {{count}} cor.',
-    improves_other: 'Aproxima você de mais {{count}} cores.',
+    improves_one: 'Aproxima você de mais {{count, number}} cor.',
+    improves_other: 'Aproxima você de mais {{count, number}} cores.',
     noMarkers: {
       title: 'Adicione marcadores para ver sugestões',
       message: 'O Nibwise olha o que você tem e encontra as cores que mais acrescentariam.',

@@ -50,8 +50,8 @@ export const translator: typeof english = {
     old: 'Códigos antigos',
   },
   unknown: {
-    title_one: '{{count}} código não reconhecido',
-    title_other: '{{count}} códigos não reconhecidos',
+    title_one: '{{count, number}} código não reconhecido',
+    title_other: '{{count, number}} códigos não reconhecidos',
     message: 'Toque em um código para indicar o marcador.',
     question: 'Qual marcador é {{code}}?',
     search: 'Buscar no catálogo',
