@@ -10,7 +10,6 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { GradientStrip } from '../markers/GradientStrip';
 import { MarkerRow } from '../markers/MarkerRow';
-import { joinDetails } from '../markers/markerText';
 import { WishlistButton } from '../shopping/WishlistButton';
 
 interface BlendTrioCardProps {
@@ -45,9 +44,12 @@ export function BlendTrioCard({
         <GradientStrip colors={markers} height={60} borderRadius="none" />
       </Touchable>
       <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="space-between">
-        <Text variant="caption" flexGrow={1} flexBasis={100} paddingLeft="m" paddingVertical="s">
-          {joinDetails(brandLabel, t(isEstimate ? 'markers.estimate' : 'blends.makerNumbering'))}
-        </Text>
+        <Box flexGrow={1} flexBasis={100} paddingLeft="m" paddingVertical="s">
+          <Text variant="captionStrong">{brandLabel}</Text>
+          <Text variant="caption">
+            {t(isEstimate ? 'markers.estimate' : 'blends.makerNumbering')}
+          </Text>
+        </Box>
         {!missingMarker && (
           <Button
             variant="text"

@@ -7,6 +7,7 @@ import {
   MIN_PLAN_MARKER_COUNT,
   type PlanLayer,
 } from '../../../domain/photoPlan/photoPlan';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Box } from '../common/Box';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
@@ -31,13 +32,13 @@ export function PlanLayerList({
   onChangeMarkerCount,
 }: PlanLayerListProps): ReactElement {
   const { t } = useTranslation();
+  const limitLabel = t('photoPlan.markerLimit', { limit: markerCount });
+  useAnnouncement(limitLabel);
   return (
     <RowGroup>
       <Box flexDirection="row" alignItems="center" paddingLeft="m" paddingVertical="xs">
         <Box flex={1}>
-          <Text aria-live="polite" variant="bodyStrong">
-            {t('photoPlan.markerLimit', { limit: markerCount })}
-          </Text>
+          <Text variant="bodyStrong">{limitLabel}</Text>
           <Text variant="caption">{t('photoPlan.hint')}</Text>
         </Box>
         <IconButton
