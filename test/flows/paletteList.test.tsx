@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { listEditorCodes } from '../support/paletteQueries';
 import { createSavedPalette, STARTER_MARKER_IDS } from '../support/palettes';
-import { getButton, listLabels } from '../support/queries';
-import { renderApp, TABLET_SIZE } from '../support/renderApp';
+import { getButton, listLabels, pressButtons } from '../support/queries';
+import { advanceTime, renderApp, TABLET_SIZE } from '../support/renderApp';
 
 function openList({ palettes = [createSavedPalette(['R29', 'B29'])], ...options } = {}) {
   return renderApp({
@@ -31,6 +32,26 @@ test('renames a palette', async () => {
   await user.press(getButton('Save'));
 
   expect(listPaletteNames()).toEqual(['Old port']);
+});
+
+test('keeps a typed name when the phone is rotated', async () => {
+  const { user } = await openList({
+    palettes: [
+      createSavedPalette(['Y15'], {
+        id: 'newer',
+        name: 'Meadow',
+        createdAt: '2027-01-08T00:00:00.000Z',
+      }),
+      createSavedPalette(['R29']),
+    ],
+  });
+  await pressButtons(user, 'More options: Harbour', 'Rename');
+  await user.paste(screen.getByLabelText('Name'), 'Old port');
+
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 844, height: 390 } }));
+  await advanceTime(0);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Old port');
 });
 
 test('refuses a name of more than 80 characters', async () => {

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupEntriesByMonth, parseMonth } from '../../../domain/diary/months';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Box } from '../common/Box';
 import { Button } from '../common/Button';
@@ -29,6 +30,7 @@ export function DiaryList({ selectedEntryId, onSelect }: DiaryListProps): ReactE
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMonthAndYear } = useDiaryFormatters();
+  const isHeaderRow = useIsPhoneLandscape();
   const entries = useDiaryEntries();
   const sections = useMemo(
     () =>
@@ -59,10 +61,13 @@ export function DiaryList({ selectedEntryId, onSelect }: DiaryListProps): ReactE
     );
   }
 
+  const columnFlex = isHeaderRow ? 1 : undefined;
   const header = (
-    <Box paddingTop="xs" paddingBottom="s" gap="s">
-      <DiaryTotalsCard entries={entries} />
-      <ButtonRow>
+    <Box flexDirection={isHeaderRow ? 'row' : 'column'} paddingTop="xs" paddingBottom="s" gap="s">
+      <Box flex={columnFlex}>
+        <DiaryTotalsCard entries={entries} />
+      </Box>
+      <ButtonRow flex={columnFlex} alignContent="center">
         <Button
           flex={1}
           variant="secondary"

@@ -18,6 +18,7 @@ interface PaletteCardProps {
   hasDraft: boolean;
   isSelected: boolean;
   onPress: (palette: Palette) => void;
+  onRename: (palette: Palette) => void;
 }
 
 export function PaletteCard({
@@ -25,6 +26,7 @@ export function PaletteCard({
   hasDraft,
   isSelected,
   onPress,
+  onRename,
 }: PaletteCardProps): ReactElement {
   const { t } = useTranslation();
   const catalog = useCatalog();
@@ -44,7 +46,7 @@ export function PaletteCard({
   );
 
   return (
-    <Card isSelected={isSelected} marginBottom="m">
+    <Card isSelected={isSelected} flexGrow={1}>
       <Touchable
         aria-label={joinDetails(name, summary, status)}
         aria-selected={isSelected}
@@ -65,7 +67,7 @@ export function PaletteCard({
       </Touchable>
       <Box position="absolute" top={92} right={2}>
         {/* The key resets the menu's sheets when the list reuses this card for another palette. */}
-        <PaletteMenuButton key={palette.id} palette={{ ...palette, name }} />
+        <PaletteMenuButton key={palette.id} palette={{ ...palette, name }} onRename={onRename} />
       </Box>
     </Card>
   );

@@ -10,9 +10,11 @@ import { Button } from '../common/Button';
 import { NoResultsState } from '../common/NoResultsState';
 import { SearchField } from '../common/SearchField';
 import { Section } from '../common/Section';
-import { VirtualList } from '../common/VirtualList';
+import { TileGrid } from '../common/TileGrid';
 import { NoPalettesState } from './NoPalettesState';
 import { PaletteCard } from './PaletteCard';
+import { PaletteNameSheet } from './PaletteNameSheet';
+import { usePaletteActions } from './usePaletteActions';
 
 interface PaletteListProps {
   /** Scrolls with the list, above the search field. */
@@ -22,6 +24,8 @@ interface PaletteListProps {
 }
 
 const MIN_SEARCHABLE_COUNT = 6;
+/** Gives two columns on a landscape phone. */
+const MIN_CARD_WIDTH = 300;
 
 /** The drafts that have never been saved, then the saved palettes. */
 export function PaletteList({
@@ -35,6 +39,9 @@ export function PaletteList({
   const palettesById = useRecords('palettes');
   const draftsById = useRecords('paletteDrafts');
   const [query, setQuery] = useState('');
+  const { renamePalette } = usePaletteActions();
+  // The rename sheet must outlive its card, which the keyboard or a rotation can recycle.
+  const [renamedPalette, setRenamedPalette] = useState<Palette>();
 
   const palettes = useMemo(
     () => [
@@ -64,26 +71,40 @@ export function PaletteList({
       )}
     </Box>
   );
-  const noResults = (
-    <NoResultsState message={t('palettes.list.noResults')}>
-      <Button variant="secondary" label={t('common.showAll')} onPress={() => setQuery('')} />
-    </NoResultsState>
-  );
+  const emptyState =
+    palettes.length === 0 ? (
+      <NoPalettesState />
+    ) : (
+      <NoResultsState message={t('palettes.list.noResults')}>
+        <Button variant="secondary" label={t('common.showAll')} onPress={() => setQuery('')} />
+      </NoResultsState>
+    );
 
   return (
-    <VirtualList
-      data={results}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item: palette }) => (
-        <PaletteCard
-          palette={palette}
-          hasDraft={draftsById.has(palette.id)}
-          isSelected={palette.id === selectedPaletteId}
-          onPress={onSelect}
+    <>
+      <TileGrid
+        sections={[{ items: results }]}
+        minTileWidth={MIN_CARD_WIDTH}
+        header={listHeader}
+        footer={results.length === 0 ? emptyState : undefined}
+        renderTile={palette => (
+          <PaletteCard
+            palette={palette}
+            hasDraft={draftsById.has(palette.id)}
+            isSelected={palette.id === selectedPaletteId}
+            onPress={onSelect}
+            onRename={setRenamedPalette}
+          />
+        )}
+      />
+      {renamedPalette && (
+        <PaletteNameSheet
+          title={t('palettes.rename')}
+          initialName={renamedPalette.name}
+          onSubmit={name => renamePalette(renamedPalette.id, name)}
+          onClose={() => setRenamedPalette(undefined)}
         />
       )}
-      ListHeaderComponent={listHeader}
-      ListEmptyComponent={palettes.length > 0 ? noResults : <NoPalettesState />}
-    />
+    </>
   );
 }

@@ -2,29 +2,28 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Palette } from '../../../domain/entities/palette';
 import { listMarkerIds } from '../../../domain/palettes/paletteColors';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { SheetAction } from '../common/ActionSheet';
 import { MenuButton } from '../common/MenuButton';
-import { PaletteNameSheet } from './PaletteNameSheet';
 import { usePaletteActions } from './usePaletteActions';
 import { useShareActions } from './useShareActions';
 
 interface PaletteMenuButtonProps {
   /** It must have a name. */
   palette: Palette;
+  onRename: (palette: Palette) => void;
 }
 
 /** The menu of a palette in the list. */
-export function PaletteMenuButton({ palette }: PaletteMenuButtonProps): ReactElement {
+export function PaletteMenuButton({ palette, onRename }: PaletteMenuButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { renamePalette, duplicatePalette, deletePalette } = usePaletteActions();
+  const { duplicatePalette, deletePalette } = usePaletteActions();
   const shareActions = useShareActions(palette);
-  const [isRenaming, setIsRenaming] = useState(false);
 
   const actions: SheetAction[] = [
     {
@@ -33,7 +32,7 @@ export function PaletteMenuButton({ palette }: PaletteMenuButtonProps): ReactEle
       onPress: () => navigation.navigate('Easel', { markerIds: listMarkerIds(palette.colors) }),
     },
     ...shareActions,
-    { icon: Pencil, label: t('palettes.rename'), onPress: () => setIsRenaming(true) },
+    { icon: Pencil, label: t('palettes.rename'), onPress: () => onRename(palette) },
     { icon: CopyPlus, label: t('palettes.duplicate'), onPress: () => duplicatePalette(palette) },
     {
       icon: Trash,
@@ -42,17 +41,5 @@ export function PaletteMenuButton({ palette }: PaletteMenuButtonProps): ReactEle
       isDestructive: true,
     },
   ];
-  return (
-    <>
-      <MenuButton title={palette.name} actions={actions} color="textMuted" />
-      {isRenaming && (
-        <PaletteNameSheet
-          title={t('palettes.rename')}
-          initialName={palette.name}
-          onSubmit={name => renamePalette(palette.id, name)}
-          onClose={() => setIsRenaming(false)}
-        />
-      )}
-    </>
-  );
+  return <MenuButton title={palette.name} actions={actions} color="textMuted" />;
 }

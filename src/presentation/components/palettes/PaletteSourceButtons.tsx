@@ -4,6 +4,7 @@ import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { COMPACT_FONT_SCALE } from '../../theme/theme';
 import { Box } from '../common/Box';
@@ -21,6 +22,7 @@ interface PaletteSourceButtonsProps {
 export function PaletteSourceButtons({ onPickPhoto }: PaletteSourceButtonsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompact = useIsPhoneLandscape();
   const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
   const buttons = [
     { source: 'scheme', icon: Blend, onPress: () => navigation.navigate('SchemePicker') },
@@ -36,8 +38,11 @@ export function PaletteSourceButtons({ onPickPhoto }: PaletteSourceButtonsProps)
             onPress={onPress}
             flexGrow={1}
             alignItems="center"
-            gap="xs"
-            paddingVertical="l"
+            flexDirection={isCompact ? 'row' : 'column'}
+            justifyContent="center"
+            rowGap="xs"
+            columnGap="s"
+            paddingVertical={isCompact ? 'm' : 'l'}
             paddingHorizontal="xs"
           >
             <Icon icon={icon} size={24} color="accentText" />
