@@ -53,8 +53,9 @@ test('damaged records', async ({ app, page, t }) => {
 });
 
 test('failed read at launch', async ({ app, page, t }) => {
-  await page.addInitScript(injectStorageFault, 'get');
   await app.openRoute('Colors', { hasSampleData: false });
+  await page.addInitScript(injectStorageFault, 'get');
+  await page.reload();
   await page.getByText(t('app.readFailed.title')).waitFor();
   await app.captureScreen('storage-read-failed');
 });

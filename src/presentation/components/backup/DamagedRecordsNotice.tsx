@@ -26,7 +26,7 @@ export function DamagedRecordsNotice(): ReactElement | null {
     ([type, records]) => `${t(`backup.contents.${type}`)} (${records.length})`,
   ).join(', ');
   return (
-    <Box flexShrink={1}>
+    <Box maxHeight="50%">
       <ScrollContent paddingBottom="s">
         <Notice
           tone="error"

@@ -24,7 +24,15 @@ export function KeptPicksBar({ keptPicks }: KeptPicksBarProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { picks, markerIds } = keptPicks;
   return (
-    <Box flexDirection="row" alignItems="center" gap="l" paddingHorizontal="l" paddingVertical="s">
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      gap="l"
+      paddingHorizontal="l"
+      paddingVertical="s"
+      borderTopWidth={1}
+      borderColor="divider"
+    >
       <Touchable
         onPress={() => setIsSheetOpen(true)}
         flex={1}

@@ -37,7 +37,7 @@ export function PhotoMatcher({ photo }: PhotoMatcherProps): ReactElement {
       {sample && (
         <OverlayButton
           icon={currentPick ? Check : Pin}
-          label={currentPick ? t('match.keptCount', { total: picks.length }) : t('match.keep')}
+          label={t(currentPick ? 'match.isKept' : 'match.keep')}
           isHighlighted={currentPick !== undefined}
           onPress={() => (currentPick ? removePick(currentPick.point) : addPick(sample.point))}
         />

@@ -15,7 +15,7 @@ export const match: typeof english = {
   bestInCatalog: 'Bester Treffer im Katalog',
   noMarkers: 'Füge deine Marker hinzu, um die ähnlichsten zu sehen.',
   keep: 'Merken',
-  keptCount: 'Gemerkt · {{total, number}}',
+  isKept: 'Gemerkt',
   kept: 'Gemerkte Farben',
   keptLimit: 'Du kannst dir bis zu {{limit}} Farben merken. Entferne zuerst eine.',
   removePick: '{{hex}} entfernen',

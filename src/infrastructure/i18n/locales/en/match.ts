@@ -13,7 +13,7 @@ export const match = {
   bestInCatalog: 'Best in the catalogue',
   noMarkers: 'Add the markers you own to see which come closest.',
   keep: 'Keep',
-  keptCount: 'Kept · {{total, number}}',
+  isKept: 'Kept',
   kept: 'Kept colours',
   keptLimit: 'You can keep up to {{limit}} colours. Remove one first.',
   removePick: 'Remove {{hex}}',

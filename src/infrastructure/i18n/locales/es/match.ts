@@ -16,7 +16,7 @@ export const match: typeof english = {
   bestInCatalog: 'El mejor del catálogo',
   noMarkers: 'Añade tus rotuladores para ver cuáles se parecen más.',
   keep: 'Fijar',
-  keptCount: 'Fijados · {{total, number}}',
+  isKept: 'Fijado',
   kept: 'Colores fijados',
   keptLimit: 'Puedes fijar hasta {{limit}} colores. Quita uno primero.',
   removePick: 'Quitar {{hex}}',

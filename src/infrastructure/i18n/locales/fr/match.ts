@@ -16,7 +16,7 @@ export const match: typeof english = {
   bestInCatalog: 'Le meilleur du catalogue',
   noMarkers: 'Ajoutez vos marqueurs pour voir les plus proches.',
   keep: 'Garder',
-  keptCount: 'Gardées · {{total, number}}',
+  isKept: 'Gardée',
   kept: 'Couleurs gardées',
   keptLimit: 'Vous pouvez garder {{limit}} couleurs au plus. Retirez-en une d’abord.',
   removePick: 'Retirer {{hex}}',

@@ -15,7 +15,7 @@ export const match: typeof english = {
   bestInCatalog: 'Il migliore del catalogo',
   noMarkers: 'Aggiungi i tuoi pennarelli per vedere i più simili.',
   keep: 'Fissa',
-  keptCount: 'Fissati · {{total, number}}',
+  isKept: 'Fissato',
   kept: 'Colori fissati',
   keptLimit: 'Puoi fissare fino a {{limit}} colori. Prima rimuovine uno.',
   removePick: 'Rimuovi {{hex}}',

@@ -15,7 +15,7 @@ export const match: typeof english = {
   bestInCatalog: 'O melhor do catálogo',
   noMarkers: 'Adicione seus marcadores para ver os mais parecidos.',
   keep: 'Fixar',
-  keptCount: 'Fixadas · {{total, number}}',
+  isKept: 'Fixada',
   kept: 'Cores fixadas',
   keptLimit: 'Você pode fixar até {{limit}} cores. Remova uma primeiro.',
   removePick: 'Remover {{hex}}',
