@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as pageReading from '../../src/domain/charts/readChartPage';
 import { createPrintedChart, encodePhoto, photographSmallChart } from '../support/chartPhotos';
 import { dragHandle } from '../support/gestures';
 import { getButton } from '../support/queries';
@@ -69,6 +70,19 @@ test('shows progress while the photo is being read', async () => {
   await user.press(getButton('Take a photo'));
 
   expect(screen.getByText('Reading the photo…')).toBeOnTheScreen();
+});
+
+test('shows progress while the boxes are being read', async () => {
+  const { readChartPage } = pageReading;
+  let wasProgressVisible = false;
+  jest.spyOn(pageReading, 'readChartPage').mockImplementationOnce((...parameters) => {
+    wasProgressVisible = screen.queryByText('Reading the colours…') !== null;
+    return readChartPage(...parameters);
+  });
+
+  await reviewPage();
+
+  expect(wasProgressVisible).toBe(true);
 });
 
 test('names the page in an upside-down photo', async () => {

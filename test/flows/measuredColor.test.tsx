@@ -151,3 +151,12 @@ test.each([
 
   expect(screen.queryByRole('button', { name: OFFER })).toBeNull();
 });
+
+test('returns to the detail when adding the marker is undone', async () => {
+  const { user } = await renderDetail({ ownedMarkerIds: [] });
+  await user.press(screen.getByRole('switch', { name: 'In my collection' }));
+
+  await pressButtons(user, OFFER, 'Undo');
+
+  expect(screen.getByRole('switch', { name: 'In my collection' })).not.toBeChecked();
+});

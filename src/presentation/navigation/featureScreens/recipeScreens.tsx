@@ -1,7 +1,7 @@
 import { RecipeDetailScreen } from '../../screens/recipes/RecipeDetailScreen';
 import { RecipeEditorScreen } from '../../screens/recipes/RecipeEditorScreen';
 import { RecipesScreen } from '../../screens/recipes/RecipesScreen';
-import { TranslatorScreen } from '../../screens/recipes/TranslatorScreen';
+import { TranslatorScreen } from '../../screens/translator/TranslatorScreen';
 import { Stack } from '../stack';
 
 export const recipeScreens = (

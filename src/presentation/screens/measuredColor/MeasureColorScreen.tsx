@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resolveMarker } from '../../../domain/catalog/resolveMarker';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
@@ -30,8 +30,16 @@ export function MeasureColorScreen({
   const { updateMarker } = useCollectionActions();
   const { showUndo } = useSnackbar();
   const marker = resolveMarker(useCatalog(), route.params.markerId);
-  const photoName = useRecord('ownedMarkers', marker.id)?.swatchPhotoName;
+  const ownedMarker = useRecord('ownedMarkers', marker.id);
+  const photoName = ownedMarker?.swatchPhotoName;
   const storedPhoto = useStoredPhoto(photoName);
+
+  // Undo can remove the marker, which leaves no record to hold a swatch photo.
+  useEffect(() => {
+    if (!ownedMarker) {
+      navigation.goBack();
+    }
+  }, [ownedMarker, navigation]);
 
   async function replaceSwatchPhoto(source: PhotoSource): Promise<void> {
     const swatchPhotoName = await pickPhoto(source, photoStore.savePhoto);

@@ -10,8 +10,8 @@ import { BuyCheckScreen } from '../buyCheck/BuyCheckScreen';
 import { SwatchChartScreen } from '../charts/SwatchChartScreen';
 import { ColorMapScreen } from '../colorMap/ColorMapScreen';
 import { ImportExportScreen } from '../importExport/ImportExportScreen';
-import { TranslatorScreen } from '../recipes/TranslatorScreen';
 import { ShoppingListScreen } from '../shopping/ShoppingListScreen';
+import { TranslatorScreen } from '../translator/TranslatorScreen';
 
 /** The tools that a tablet shows beside the list. The others need the whole window. */
 const PANE_SCREENS: Partial<Record<ToolName, ComponentType>> = {
