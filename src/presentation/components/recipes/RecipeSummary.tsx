@@ -16,6 +16,8 @@ interface RecipeSummaryProps {
   markers: readonly Marker[];
 }
 
+const MAX_PHOTO_HEIGHT = 260;
+
 /** The photo, colours, source brand and date at the top of a recipe. */
 export function RecipeSummary({ recipe, markers }: RecipeSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -31,8 +33,7 @@ export function RecipeSummary({ recipe, markers }: RecipeSummaryProps): ReactEle
           label={t('recipes.photo')}
           resizeMode="contain"
           width="100%"
-          aspectRatio={4 / 3}
-          maxHeight={windowHeight / 2}
+          height={Math.min(MAX_PHOTO_HEIGHT, windowHeight / 2)}
           borderRadius="card"
         />
       ) : null}
