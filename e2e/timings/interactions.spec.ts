@@ -1,4 +1,4 @@
-// A benchmark, not a check: prints the script time of each interaction in the production preview.
+// A benchmark, not a check: prints the longest script task of each interaction in the production preview.
 import { test } from '../support/fixtures';
 
 const SETTLE_MS = 500;
@@ -49,18 +49,28 @@ function listSteps(app, page) {
   ];
 }
 
-/** Sums the profiler's samples that have the app's bundle on their stack, which leaves Playwright's own out. */
-function sumBundleMilliseconds({ nodes, samples, timeDeltas }) {
+/** Returns the longest run of profiler samples with the app's bundle on their stack, in milliseconds. */
+function measureLongestTask({ nodes, samples, timeDeltas }) {
   const bundleNodeIds = new Set();
   for (const { id, callFrame, children = [] } of nodes) {
     if (bundleNodeIds.has(id) || callFrame.url.includes('index.bundle')) {
       [id, ...children].forEach(nodeId => bundleNodeIds.add(nodeId));
     }
   }
-  return samples.reduce(
-    (total, nodeId, index) => total + (bundleNodeIds.has(nodeId) ? timeDeltas[index] / 1000 : 0),
-    0,
-  );
+  const garbageCollectorId = nodes.find(
+    ({ callFrame }) => callFrame.functionName === '(garbage collector)',
+  )?.id;
+  let taskMicroseconds = 0;
+  let longestMicroseconds = 0;
+  samples.forEach((nodeId, index) => {
+    if (bundleNodeIds.has(nodeId)) {
+      taskMicroseconds += timeDeltas[index];
+      longestMicroseconds = Math.max(longestMicroseconds, taskMicroseconds);
+    } else if (nodeId !== garbageCollectorId) {
+      taskMicroseconds = 0;
+    }
+  });
+  return longestMicroseconds / 1000;
 }
 
 for (const sample of ['small', 'large']) {
@@ -82,7 +92,7 @@ for (const sample of ['small', 'large']) {
       const { profile } = await profiler.send('Profiler.stop');
       if (name) {
         console.log(
-          `${sample}  ${name.padEnd(24)} ${sumBundleMilliseconds(profile).toFixed(0).padStart(5)} ms`,
+          `${sample}  ${name.padEnd(24)} ${measureLongestTask(profile).toFixed(0).padStart(5)} ms`,
         );
       }
     }

@@ -1,9 +1,10 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import type { Collection } from '../../domain/collection/collection';
 import type { Catalog } from '../../domain/entities/catalog';
 import type { InkLevel } from '../../domain/entities/ownedMarker';
 import { useSession } from '../store/contexts';
 import type { Session } from '../store/session';
+import { useScreenStore } from './useScreenStore';
 
 /** Subscribes to a value derived from the owned markers, custom markers and measured colours. */
 function useMarkerData<Value>(selectValue: (session: Session) => Value): Value {
@@ -18,7 +19,7 @@ function useMarkerData<Value>(selectValue: (session: Session) => Value): Value {
     },
     [session],
   );
-  return useSyncExternalStore(subscribe, () => selectValue(session));
+  return useScreenStore(subscribe, () => selectValue(session));
 }
 
 /** Returns the catalog with the user's custom markers and measured colours applied. */

@@ -1,7 +1,7 @@
-import { useStore } from 'zustand';
 import type { RecordsByType, RecordType } from '../../data/storage/recordTypes';
 import { useSession } from '../store/contexts';
 import type { RecordStore } from '../store/recordStore';
+import { useScreenStore } from './useScreenStore';
 
 export function useRecordStore<Type extends RecordType>(
   type: Type,
@@ -13,7 +13,8 @@ export function useRecordStore<Type extends RecordType>(
 export function useRecords<Type extends RecordType>(
   type: Type,
 ): ReadonlyMap<string, RecordsByType[Type]> {
-  return useStore(useRecordStore(type));
+  const { subscribe, getState } = useRecordStore(type);
+  return useScreenStore(subscribe, getState);
 }
 
 /** Returns one record, and re-renders only when that record changes. */
@@ -21,7 +22,8 @@ export function useRecord<Type extends RecordType>(
   type: Type,
   recordId: string | undefined,
 ): RecordsByType[Type] | undefined {
-  return useStore(useRecordStore(type), records =>
-    recordId === undefined ? undefined : records.get(recordId),
+  const { subscribe, getState } = useRecordStore(type);
+  return useScreenStore(subscribe, () =>
+    recordId === undefined ? undefined : getState().get(recordId),
   );
 }

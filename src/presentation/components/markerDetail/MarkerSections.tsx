@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUnknownMarker } from '../../../domain/catalog/resolveMarker';
 import { hasColor, type Marker } from '../../../domain/entities/marker';
@@ -18,26 +18,33 @@ interface MarkerSectionsProps {
 }
 
 /** The sections of the detail that apply to the kind of `marker`. */
-export function MarkerSections({ marker, onOpenMarker }: MarkerSectionsProps): ReactElement {
-  const { t } = useTranslation();
-  const isUnknown = isUnknownMarker(marker);
-  return (
-    <>
-      <OwnershipCard marker={marker} />
-      <DuplicateWarning marker={marker} onOpenMarker={onOpenMarker} />
-      <MeasuredColorSection marker={marker} />
-      {marker.kind !== 'color' && (
-        <Notice message={t(`markerDetail.notes.${isUnknown ? 'unknown' : marker.kind}`)} />
-      )}
-      {hasColor(marker) && (
-        <>
-          <ShadesSection marker={marker} onOpenMarker={onOpenMarker} />
-          <BlendSection marker={marker} />
-          <BestTrioSection marker={marker} />
-          <AlternativesSection marker={marker} onOpenMarker={onOpenMarker} />
-        </>
-      )}
-      {!isUnknown && <EquivalentsSection marker={marker} onOpenMarker={onOpenMarker} />}
-    </>
-  );
-}
+export const MarkerSections = memo(
+  ({ marker, onOpenMarker }: MarkerSectionsProps): ReactElement => {
+    const { t } = useTranslation();
+    // The two long lists lie below the fold, so they follow in an interruptible second render.
+    const hasLists = useDeferredValue(true, false);
+    const isUnknown = isUnknownMarker(marker);
+    return (
+      <>
+        <OwnershipCard marker={marker} />
+        <DuplicateWarning marker={marker} onOpenMarker={onOpenMarker} />
+        <MeasuredColorSection marker={marker} />
+        {marker.kind !== 'color' && (
+          <Notice message={t(`markerDetail.notes.${isUnknown ? 'unknown' : marker.kind}`)} />
+        )}
+        {hasColor(marker) && (
+          <>
+            <ShadesSection marker={marker} onOpenMarker={onOpenMarker} />
+            <BlendSection marker={marker} />
+            <BestTrioSection marker={marker} />
+            {hasLists && <AlternativesSection marker={marker} onOpenMarker={onOpenMarker} />}
+          </>
+        )}
+        {hasLists && !isUnknown && (
+          <EquivalentsSection marker={marker} onOpenMarker={onOpenMarker} />
+        )}
+      </>
+    );
+  },
+);
+MarkerSections.displayName = 'MarkerSections';

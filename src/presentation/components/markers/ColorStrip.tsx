@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Box, type BoxProps } from '../common/Box';
 import { Swatch, type SwatchColor } from './Swatch';
 import { SwatchText } from './SwatchText';
@@ -23,26 +23,31 @@ export function ColorStrip({
   const hasCodes = codePosition !== undefined && colors.length <= MAX_CODE_COUNT;
   return (
     <Box flexDirection="row" overflow="hidden" borderRadius={borderRadius} {...boxProps}>
-      {colors.map((color, colorIndex) => (
-        <Swatch
-          key={colorIndex}
-          color={color}
-          hasOutline={false}
-          flex={1}
-          alignItems="center"
-          justifyContent={codePosition}
-        >
-          {hasCodes && (
-            <SwatchText
-              backgroundHex={color.hex}
-              variant={colors.length > MAX_LARGE_CODE_COUNT ? 'microStrong' : 'labelStrong'}
-              marginVertical="s"
-            >
-              {color.code}
-            </SwatchText>
-          )}
-        </Swatch>
-      ))}
+      {colors.map((color, colorIndex) =>
+        !hasCodes && color.kind !== 'blender' ? (
+          // A list can show hundreds of plain stripes, and a View is far cheaper than a themed Swatch.
+          <View key={colorIndex} style={[styles.stripe, { backgroundColor: color.hex }]} />
+        ) : (
+          <Swatch
+            key={colorIndex}
+            color={color}
+            hasOutline={false}
+            flex={1}
+            alignItems="center"
+            justifyContent={codePosition}
+          >
+            {hasCodes && (
+              <SwatchText
+                backgroundHex={color.hex}
+                variant={colors.length > MAX_LARGE_CODE_COUNT ? 'microStrong' : 'labelStrong'}
+                marginVertical="s"
+              >
+                {color.code}
+              </SwatchText>
+            )}
+          </Swatch>
+        ),
+      )}
       <Box
         pointerEvents="none"
         borderRadius={borderRadius}
@@ -54,3 +59,5 @@ export function ColorStrip({
     </Box>
   );
 }
+
+const styles = StyleSheet.create({ stripe: { flex: 1 } });

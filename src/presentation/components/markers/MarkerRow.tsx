@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Marker } from '../../../domain/entities/marker';
 import type { InkLevel } from '../../../domain/entities/ownedMarker';
@@ -28,68 +28,71 @@ export interface MarkerRowProps {
   trailing?: ReactNode;
 }
 
-export function MarkerRow({
-  marker,
-  onPress,
-  referenceHex,
-  deltaE,
-  hasOwnedLabel,
-  inkLevel: markerInkLevel,
-  note,
-  trailing,
-}: MarkerRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDeltaE } = useFormatters();
-  const bestInkLevel = useInkLevel(marker.inkId);
-  const inkLevel = markerInkLevel ?? bestInkLevel;
-  const status = joinDetails(
-    hasOwnedLabel && inkLevel && t('markers.owned'),
-    inkLevel && inkLevel !== 'full' && t(`markers.inkLevel.${inkLevel}`),
-    marker.isMeasured && t('markers.measured'),
-  );
-  const quality =
-    deltaE !== undefined &&
-    `${t(`markers.quality.${getMatchQuality(deltaE)}`)}, ${formatDeltaE(deltaE)}`;
+export const MarkerRow = memo(
+  ({
+    marker,
+    onPress,
+    referenceHex,
+    deltaE,
+    hasOwnedLabel,
+    inkLevel: markerInkLevel,
+    note,
+    trailing,
+  }: MarkerRowProps): ReactElement => {
+    const { t } = useTranslation();
+    const { formatDeltaE } = useFormatters();
+    const bestInkLevel = useInkLevel(marker.inkId);
+    const inkLevel = markerInkLevel ?? bestInkLevel;
+    const status = joinDetails(
+      hasOwnedLabel && inkLevel && t('markers.owned'),
+      inkLevel && inkLevel !== 'full' && t(`markers.inkLevel.${inkLevel}`),
+      marker.isMeasured && t('markers.measured'),
+    );
+    const quality =
+      deltaE !== undefined &&
+      `${t(`markers.quality.${getMatchQuality(deltaE)}`)}, ${formatDeltaE(deltaE)}`;
 
-  return (
-    <Box flexDirection="row" alignItems="center">
-      <Touchable
-        aria-label={describeMarker(t, marker, status, quality, note)}
-        onPress={() => onPress(marker)}
-        flex={1}
-        flexDirection="row"
-        alignItems="center"
-        gap="m"
-        minHeight={62}
-        paddingHorizontal="m"
-        paddingVertical="s"
-      >
-        <ColorStrip
-          colors={referenceHex ? [{ hex: referenceHex }, marker] : [marker]}
-          width={referenceHex ? 60 : 44}
-          height={44}
-        />
-        <Box flex={1}>
-          <Text numberOfLines={2}>
-            <Text variant="bodyStrong">{marker.code}</Text> {getMarkerName(t, marker)}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {formatBrandAndSeries(marker)}
-          </Text>
-          {status ? (
-            <Text variant="captionStrong" color="accentText">
-              {status}
+    return (
+      <Box flexDirection="row" alignItems="center">
+        <Touchable
+          aria-label={describeMarker(t, marker, status, quality, note)}
+          onPress={() => onPress(marker)}
+          flex={1}
+          flexDirection="row"
+          alignItems="center"
+          gap="m"
+          minHeight={62}
+          paddingHorizontal="m"
+          paddingVertical="s"
+        >
+          <ColorStrip
+            colors={referenceHex ? [{ hex: referenceHex }, marker] : [marker]}
+            width={referenceHex ? 60 : 44}
+            height={44}
+          />
+          <Box flex={1}>
+            <Text numberOfLines={2}>
+              <Text variant="bodyStrong">{marker.code}</Text> {getMarkerName(t, marker)}
             </Text>
-          ) : null}
-          {note ? (
-            <Text variant="caption" color="text">
-              {note}
+            <Text variant="caption" numberOfLines={2}>
+              {formatBrandAndSeries(marker)}
             </Text>
-          ) : null}
-        </Box>
-        {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
-      </Touchable>
-      {trailing}
-    </Box>
-  );
-}
+            {status ? (
+              <Text variant="captionStrong" color="accentText">
+                {status}
+              </Text>
+            ) : null}
+            {note ? (
+              <Text variant="caption" color="text">
+                {note}
+              </Text>
+            ) : null}
+          </Box>
+          {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
+        </Touchable>
+        {trailing}
+      </Box>
+    );
+  },
+);
+MarkerRow.displayName = 'MarkerRow';
