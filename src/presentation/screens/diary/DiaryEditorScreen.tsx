@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { convertToDiaryEntry, convertToFormValues } from '../../../domain/diary/diaryForm';
 import { MAX_LONG_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../domain/entities/limits';
 import type { PhotoSource } from '../../../domain/ports/imagePicker';
-import { Button } from '../../components/common/Button';
-import { Footer } from '../../components/common/Footer';
+import { EditorScreenFooter } from '../../components/common/EditorScreenFooter';
 import { FormField } from '../../components/common/FormField';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackScreen } from '../../components/common/StackScreen';
@@ -87,20 +86,7 @@ export function DiaryEditorScreen({ navigation, route }: ScreenProps<'DiaryEdito
           multiline
         />
       </ScrollContent>
-      <Footer>
-        <Button
-          flex={1}
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={navigation.goBack}
-        />
-        <Button
-          flex={2}
-          label={t('common.save')}
-          isDisabled={draftPhotos.isBusy || isSubmitting}
-          onPress={submitForm}
-        />
-      </Footer>
+      <EditorScreenFooter isSaveDisabled={draftPhotos.isBusy || isSubmitting} onSave={submitForm} />
     </StackScreen>
   );
 }

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_LONG_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../domain/entities/limits';
-import { Button } from '../../components/common/Button';
-import { Footer } from '../../components/common/Footer';
+import { EditorScreenFooter } from '../../components/common/EditorScreenFooter';
 import { FormField } from '../../components/common/FormField';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackScreen } from '../../components/common/StackScreen';
@@ -80,20 +79,7 @@ export function RecipeEditorScreen({
         />
         <SourceBrandField brandId={brandField.value} onChange={brandField.onChange} />
       </ScrollContent>
-      <Footer>
-        <Button
-          flex={1}
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={navigation.goBack}
-        />
-        <Button
-          flex={2}
-          label={t('common.save')}
-          isDisabled={draftPhotos.isBusy || isSubmitting}
-          onPress={saveRecipe}
-        />
-      </Footer>
+      <EditorScreenFooter isSaveDisabled={draftPhotos.isBusy || isSubmitting} onSave={saveRecipe} />
     </StackScreen>
   );
 }
