@@ -36,7 +36,7 @@ test('reading a page', async ({ app, page, t }) => {
   await app.captureScreen('chart-reader-aligned');
   await app.pressControl(t('charts.align.confirm'));
   await app.captureScreen('chart-reader-review');
-  await app.pressControl(new RegExp(t('charts.review.save_other', { count: '\\d+' })));
+  await app.pressControl(new RegExp(t('charts.review.save', { count: 2 }).replace('2', '\\d+')));
   await app.captureScreen('chart-reader-saved');
 });
 
