@@ -112,5 +112,5 @@ export function SheetPanel({
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 600 },
-  fullHeight: { flex: 1 },
+  fullHeight: { flex: 1, maxWidth: 900 },
 });

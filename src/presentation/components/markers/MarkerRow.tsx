@@ -1,10 +1,12 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Marker } from '../../../domain/entities/marker';
 import type { InkLevel } from '../../../domain/entities/ownedMarker';
 import { getMatchQuality } from '../../../domain/matching/matchQuality';
 import { useInkLevel } from '../../hooks/useCollection';
 import { useFormatters } from '../../hooks/useFormatters';
+import { MIN_TARGET_SIZE } from '../../theme/theme';
 import { Box } from '../common/Box';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -28,6 +30,9 @@ export interface MarkerRowProps {
   trailing?: ReactNode;
 }
 
+/** In a narrower window, the quality goes below the name. In points at the default text size. */
+const MIN_SINGLE_LINE_WIDTH = 320;
+
 export const MarkerRow = memo(
   ({
     marker,
@@ -41,6 +46,7 @@ export const MarkerRow = memo(
   }: MarkerRowProps): ReactElement => {
     const { t } = useTranslation();
     const { formatDeltaE } = useFormatters();
+    const { width, fontScale } = useWindowDimensions();
     const bestInkLevel = useInkLevel(marker.inkId);
     const inkLevel = markerInkLevel ?? bestInkLevel;
     const status = joinDetails(
@@ -51,6 +57,10 @@ export const MarkerRow = memo(
     const quality =
       deltaE !== undefined &&
       `${t(`markers.quality.${getMatchQuality(deltaE)}`)}, ${formatDeltaE(deltaE)}`;
+    const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH + (trailing ? MIN_TARGET_SIZE : 0);
+    const qualityLabel = deltaE !== undefined && (
+      <QualityLabel deltaE={deltaE} isInline={isNarrow} />
+    );
 
     return (
       <Box flexDirection="row" alignItems="center">
@@ -87,8 +97,9 @@ export const MarkerRow = memo(
                 {note}
               </Text>
             ) : null}
+            {isNarrow && qualityLabel}
           </Box>
-          {deltaE !== undefined && <QualityLabel deltaE={deltaE} />}
+          {!isNarrow && qualityLabel}
         </Touchable>
         {trailing}
       </Box>

@@ -8,8 +8,12 @@ import { Text } from '../common/Text';
 
 interface QualityLabelProps {
   deltaE: number;
+  /** Puts the word and the dots on one line, aligned to the start. */
+  isInline?: boolean;
 }
 
+const INLINE_LAYOUT = { flexDirection: 'row', flexWrap: 'wrap', columnGap: 's' } as const;
+const STACKED_LAYOUT = { alignItems: 'flex-end', gap: 'xxs' } as const;
 const DOT_NUMBERS = [1, 2, 3, 4];
 const FILLED_DOT_COUNTS: Record<MatchQuality, number> = {
   nearIdentical: 4,
@@ -19,12 +23,12 @@ const FILLED_DOT_COUNTS: Record<MatchQuality, number> = {
 };
 
 /** The match quality as a word, dots and ΔE. */
-export function QualityLabel({ deltaE }: QualityLabelProps): ReactElement {
+export function QualityLabel({ deltaE, isInline }: QualityLabelProps): ReactElement {
   const { t } = useTranslation();
   const { formatDeltaE } = useFormatters();
   const quality = getMatchQuality(deltaE);
   return (
-    <Box alignItems="flex-end" gap="xxs">
+    <Box {...(isInline ? INLINE_LAYOUT : STACKED_LAYOUT)}>
       <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {t(`markers.quality.${quality}`)}
       </Text>
