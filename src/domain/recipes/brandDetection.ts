@@ -22,7 +22,7 @@ function scoreMention({ name, isOptional }: Mention, brandMarkers: readonly Mark
 
 /**
  * Returns the ids of the brands that fit `mentions` best, in catalog order.
- * Several ids mean that the text is ambiguous, and none that no brand has any of the mentions.
+ * Several ids mean that the text is ambiguous. The result is empty when no brand matches a mention.
  */
 export function detectBrandIds(
   catalog: Catalog,

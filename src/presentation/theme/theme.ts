@@ -71,7 +71,6 @@ export const darkTheme = createTheme({
 
 export type Theme = typeof darkTheme;
 export type ColorToken = keyof Theme['colors'];
-export type TextVariant = Exclude<keyof Theme['textVariants'], 'defaults'>;
 
 export const lightTheme: Theme = {
   ...darkTheme,

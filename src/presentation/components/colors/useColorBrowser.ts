@@ -12,6 +12,7 @@ import {
   isFilterActive,
   type MarkerFilter,
 } from '../../../domain/collection/markerFilter';
+import { calculateSum } from '../../../domain/common/statistics';
 import type { Marker } from '../../../domain/entities/marker';
 import type { OwnedMarkersById } from '../../../domain/entities/ownedMarker';
 import { useCatalog, useCollection } from '../../hooks/useCollection';
@@ -90,7 +91,7 @@ export function useColorBrowser(): ColorBrowser {
     filter,
     setFilter,
     sections,
-    resultCount: sections.reduce((count, { items }) => count + items.length, 0),
+    resultCount: calculateSum(sections.map(({ items }) => items.length)),
     isCatalogFallback,
     showMoreResults: hasMoreResults
       ? () => setSearch({ query, hexResultCount: hexResultCount + HEX_RESULT_PAGE_SIZE })
